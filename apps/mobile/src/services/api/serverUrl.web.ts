@@ -1,0 +1,3 @@
+import type * as Phone from './serverUrl';
+
+export const serverUrl: typeof Phone.serverUrl = () => window.location.origin;
