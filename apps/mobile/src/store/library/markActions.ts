@@ -1,0 +1,35 @@
+import {
+  applyMarkEdit,
+  blankMark,
+  type Mark,
+  type MarkChange,
+  type TitleSummary,
+} from '@twinpicks/core';
+import type { MarkFields } from './edits';
+import { markOf, summaryOf } from './library';
+import { activeSync } from './sync/lifecycle';
+
+/** All that is needed to take an edit back. */
+export interface MarkReceipt {
+  opId: string;
+  title: TitleSummary;
+  change: MarkChange;
+}
+
+/** Resolves once the edit is stored on the phone, and rejects if it could not be. */
+export async function editMark(title: TitleSummary, fields: MarkFields): Promise<MarkReceipt> {
+  let before: Mark = blankMark(title.id);
+  const edit = await activeSync().submit(({ library }) => {
+    before = markOf(library, title.id);
+    return {
+      content: { kind: 'mark', title: summaryOf(title), fields },
+      laterThan: before.updatedAt,
+    };
+  });
+  const after = applyMarkEdit(before, { ...fields, at: edit.at });
+  return { opId: edit.opId, title: edit.title, change: { before, after } };
+}
+
+export async function undoMarkEdit({ opId, title, change }: MarkReceipt): Promise<void> {
+  await activeSync().submit(() => ({ content: { kind: 'undo', title, undoneOpId: opId, change } }));
+}
