@@ -1,0 +1,133 @@
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text,
+	"code_attempts" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"apple_subject" text,
+	"apple_refresh_token" text,
+	"username" text,
+	"region" text,
+	"services" text[] DEFAULT '{}' NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"notifications_enabled" boolean DEFAULT true NOT NULL,
+	"push_token" text,
+	"member_until" timestamp (3) with time zone,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"library_version" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_appleSubject_unique" UNIQUE("apple_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "titles" (
+	"id" text PRIMARY KEY NOT NULL,
+	"media_type" text NOT NULL,
+	"name" text NOT NULL,
+	"alt_names" jsonb NOT NULL,
+	"year" integer,
+	"creators" jsonb NOT NULL,
+	"genres" jsonb NOT NULL,
+	"poster_url" text,
+	"synopsis" text,
+	"external_ids" jsonb NOT NULL,
+	"runtime_minutes" integer,
+	"pages" integer,
+	"popularity" double precision NOT NULL,
+	"average_rating" double precision,
+	"owner_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "nightly_runs" (
+	"name" text PRIMARY KEY NOT NULL,
+	"night" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applied_edits" (
+	"user_id" uuid NOT NULL,
+	"op_id" uuid NOT NULL,
+	"change" jsonb,
+	"applied_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "applied_edits_user_id_op_id_pk" PRIMARY KEY("user_id","op_id")
+);
+--> statement-breakpoint
+CREATE TABLE "marks" (
+	"user_id" uuid NOT NULL,
+	"title_id" text NOT NULL,
+	"state" text,
+	"state_at" timestamp (3) with time zone,
+	"source" text NOT NULL,
+	"watched_on" date,
+	"position" double precision,
+	"rating" smallint,
+	"rated_at" timestamp (3) with time zone,
+	"is_private" boolean NOT NULL,
+	"private_at" timestamp (3) with time zone,
+	"rank_score" double precision NOT NULL,
+	"comparisons" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "marks_user_id_title_id_pk" PRIMARY KEY("user_id","title_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_windows" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "list_items" (
+	"user_id" uuid NOT NULL,
+	"list_id" uuid NOT NULL,
+	"title_id" text NOT NULL,
+	"position" double precision NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "list_items_user_id_list_id_title_id_pk" PRIMARY KEY("user_id","list_id","title_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lists" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" double precision NOT NULL,
+	CONSTRAINT "lists_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reported_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"details" text,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "titles" ADD CONSTRAINT "titles_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_edits" ADD CONSTRAINT "applied_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "marks" ADD CONSTRAINT "marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_items" ADD CONSTRAINT "list_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_items" ADD CONSTRAINT "list_items_user_id_list_id_lists_user_id_id_fk" FOREIGN KEY ("user_id","list_id") REFERENCES "public"."lists"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lists" ADD CONSTRAINT "lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_links_email" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_username" ON "users" USING btree (lower("username") text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_push_token" ON "users" USING btree ("push_token") WHERE "users"."push_token" is not null;--> statement-breakpoint
+CREATE INDEX "titles_owner" ON "titles" USING btree ("owner_id") WHERE "titles"."owner_id" is not null;--> statement-breakpoint
+CREATE INDEX "marks_changes" ON "marks" USING btree ("user_id","version","title_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_reported" ON "reports" USING btree ("reported_id");

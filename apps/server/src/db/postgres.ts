@@ -1,0 +1,36 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from '../log';
+import { OperatorError } from '../operator-error';
+import { migrationsFolder } from '../paths';
+import type { Connection } from './database';
+
+const POOL_SIZE = 16;
+
+/** Servers that start together take turns, under a lock that ends with the connection. */
+async function migrateInTurn(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot open DATABASE_URL: ${error.message || error.code}`);
+  });
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('twinpicks migrations'))`);
+    await migrate(drizzle({ client }), { migrationsFolder });
+  } finally {
+    client.release(true);
+  }
+}
+
+export async function openPostgres(connectionString: string, log: Logger): Promise<Connection> {
+  const pool = new pg.Pool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 });
+  // Unheard, either event would end the process when PostgreSQL restarts.
+  pool.on('error', err => log.warn({ err }, 'an idle database connection ended'));
+  pool.on('connect', client => client.on('error', () => undefined));
+  await migrateInTurn(pool);
+  return {
+    kind: 'postgres',
+    db: drizzle({ client: pool, casing: 'snake_case' }),
+    executeSql: async (text, values) => [await pool.query(text, values)].flat().at(-1)!,
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,107 @@
+import PgBoss from 'pg-boss';
+import type { Connection } from '../db/database';
+import type { Logger } from '../log';
+
+export interface JobOptions {
+  /** How many one server runs at once. */
+  concurrency?: number;
+  /** A job that runs longer is taken for lost with its server, and is handed out again. */
+  expireInSeconds?: number;
+  /** One at a time among all servers. */
+  isSingleton?: boolean;
+  cron?: string;
+}
+
+export interface Attempt {
+  /** No retry follows if this one throws. */
+  isLast: boolean;
+}
+
+interface Definition extends JobOptions {
+  run(data: unknown, attempt: Attempt): Promise<void>;
+  workerIds: string[];
+}
+
+const RETRIES = 3;
+
+/** Durable background work on pg-boss. A job can run twice, so its handler must allow for that. */
+export class JobQueue {
+  private readonly boss: PgBoss;
+  private readonly definitions = new Map<string, Definition>();
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly log: Logger,
+  ) {
+    this.boss = new PgBoss({
+      db: connection,
+      maintenanceIntervalSeconds: 30,
+      archiveCompletedAfterSeconds: 3600,
+      deleteAfterDays: 1,
+    });
+    this.boss.on('error', err => log.error({ err }, 'job queue fault'));
+  }
+
+  /** Call before `start`. A job's data holds ids, never users' content. */
+  define<Data extends object>(
+    name: string,
+    run: (data: Data, attempt: Attempt) => Promise<void>,
+    options: JobOptions = {},
+  ): void {
+    this.definitions.set(name, { ...options, run, workerIds: [] });
+  }
+
+  async send(name: string, data: object = {}): Promise<void> {
+    await this.boss.send(name, data);
+    this.wake(name);
+  }
+
+  async start(): Promise<void> {
+    await this.boss.start();
+    if (this.connection.kind === 'embedded') {
+      // No other server can hold this database, so these died with the last one.
+      await this.connection.executeSql(
+        `update pgboss.job set state = 'retry' where state = 'active'`,
+      );
+    }
+    for (const [name, definition] of this.definitions) await this.startWorkers(name, definition);
+  }
+
+  async stop(): Promise<void> {
+    await this.boss.stop({ graceful: true, timeout: 10_000 });
+  }
+
+  private async startWorkers(name: string, definition: Definition): Promise<void> {
+    const { concurrency = 1, expireInSeconds = 120, isSingleton, cron } = definition;
+    await this.boss.createQueue(name, {
+      name,
+      policy: isSingleton ? 'singleton' : 'standard',
+      retryLimit: RETRIES,
+      retryDelay: 2,
+      retryBackoff: true,
+      expireInSeconds,
+    });
+    if (cron) await this.boss.schedule(name, cron);
+    while (definition.workerIds.length < concurrency) {
+      const options = { includeMetadata: true, pollingIntervalSeconds: cron ? 30 : 2 } as const;
+      definition.workerIds.push(await this.boss.work(name, options, ([job]) => this.run(job!)));
+    }
+  }
+
+  private async run({ name, data, retryCount }: PgBoss.JobWithMetadata<unknown>): Promise<void> {
+    try {
+      await this.definitions.get(name)!.run(data, { isLast: retryCount >= RETRIES });
+    } catch (err) {
+      this.log.error({ err, job: name }, 'job failed');
+      // pg-boss stores what is thrown, and the original may quote users' data.
+      throw new Error('The job failed; see the log.');
+    } finally {
+      this.wake(name);
+    }
+  }
+
+  /** Spares a waiting job the polling interval. */
+  private wake(name: string): void {
+    for (const id of this.definitions.get(name)?.workerIds ?? []) this.boss.notifyWorker(id);
+  }
+}

@@ -1,0 +1,95 @@
+import { blankMark, type Mark } from '@twinpicks/core';
+import { sql, type SQL } from 'drizzle-orm';
+import { queryRows, type Database } from '../db/database';
+import { marks } from './tables';
+
+/** A mark with the library version at which it last changed. */
+export interface StoredMark {
+  mark: Mark;
+  version: number;
+}
+
+const isoText = (column: string): string =>
+  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** Each field's column, and how it is read where that is not as it stands. */
+const FIELDS: Record<
+  keyof Mark,
+  { column: string; type: string; read?: (column: string) => string }
+> = {
+  titleId: { column: 'title_id', type: 'text' },
+  state: { column: 'state', type: 'text' },
+  stateAt: { column: 'state_at', type: 'timestamptz', read: isoText },
+  source: { column: 'source', type: 'text' },
+  watchedOn: { column: 'watched_on', type: 'date' },
+  position: { column: 'position', type: 'float8' },
+  rating: { column: 'rating', type: 'smallint' },
+  ratedAt: { column: 'rated_at', type: 'timestamptz', read: isoText },
+  isPrivate: { column: 'is_private', type: 'boolean' },
+  privateAt: { column: 'private_at', type: 'timestamptz', read: isoText },
+  rankScore: { column: 'rank_score', type: 'float8' },
+  comparisons: { column: 'comparisons', type: 'integer' },
+  updatedAt: { column: 'updated_at', type: 'timestamptz', read: isoText },
+};
+
+type Field = (typeof FIELDS)[keyof Mark] & { name: string };
+const listFields = (write: (field: Field) => string): SQL =>
+  sql.raw(
+    Object.entries(FIELDS)
+      .map(([name, field]) => write({ name, ...field }))
+      .join(', '),
+  );
+
+const SELECTED = listFields(({ name, column, read }) => `${read?.(column) ?? column} as "${name}"`);
+const COLUMNS = listFields(({ column }) => column);
+const RECORD = listFields(({ name, type }) => `"${name}" ${type}`);
+const UPDATES = listFields(({ column }) => `${column} = excluded.${column}`);
+
+// Rows cross as one JSON value in both directions: for thousands of marks that is several times
+// faster than the drivers' own row handling, and no limit on parameters applies.
+
+/** `rest` follows `where user_id = ...`: further conditions, an order and a limit. */
+export async function selectMarks(db: Database, userId: string, rest: SQL): Promise<StoredMark[]> {
+  const [result] = await queryRows<{ rows: (Mark & { version: number })[] | null }>(
+    db,
+    sql`select json_agg(found) as rows
+        from (select ${SELECTED}, version from ${marks} where user_id = ${userId} ${rest}) found`,
+  );
+  return (result!.rows ?? []).map(({ version, ...mark }) => ({ mark, version }));
+}
+
+/** Marks in the order of `titleIds`, blank where the user has none. */
+export async function readMarks(db: Database, userId: string, titleIds: string[]): Promise<Mark[]> {
+  const stored = await selectMarks(
+    db,
+    userId,
+    sql`and title_id = any(${sql.param(titleIds)}::text[])`,
+  );
+  const byId = new Map(stored.map(({ mark }) => [mark.titleId, mark]));
+  return titleIds.map(id => byId.get(id) ?? blankMark(id));
+}
+
+export async function readMark(db: Database, userId: string, titleId: string): Promise<Mark> {
+  return (await readMarks(db, userId, [titleId]))[0]!;
+}
+
+/** A transaction that holds one user's library, from `changeLibrary` or `applyOnce`. */
+export interface LibraryWriter {
+  tx: Database;
+  userId: string;
+  version: number;
+}
+
+/** Each title may stand once in `changed`. */
+export async function writeMarks(
+  { tx, userId, version }: LibraryWriter,
+  changed: Mark[],
+): Promise<void> {
+  if (!changed.length) return;
+  await tx.execute(
+    sql`insert into ${marks} (user_id, version, ${COLUMNS})
+        select ${userId}::uuid, ${version}::bigint, *
+        from json_to_recordset(${JSON.stringify(changed)}::text::json) as given(${RECORD})
+        on conflict (user_id, title_id) do update set version = excluded.version, ${UPDATES}`,
+  );
+}

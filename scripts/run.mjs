@@ -1,0 +1,34 @@
+// The one script in plain JavaScript: it runs before anything is installed.
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+const stampFile = 'node_modules/.installed';
+const wanted = createHash('sha256').update(readFileSync('package-lock.json')).digest('hex');
+
+if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== wanted) {
+  console.log('> Installing packages (about a minute, once)');
+  const verb = existsSync('node_modules') ? 'install --no-save' : 'ci';
+  const { status } = spawnSync(`npm ${verb} --include=dev --loglevel=error`, {
+    stdio: 'inherit',
+    shell: true,
+  });
+  if (status !== 0) process.exit(status ?? 1);
+  writeFileSync(stampFile, wanted);
+}
+
+// Bundled rather than loaded through tsx, whose hooks would slow the server that starts in here.
+const { build } = await import('esbuild');
+const { outputFiles } = await build({
+  entryPoints: ['scripts/tasks.ts'],
+  bundle: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  write: false,
+});
+const bundle = resolve(`node_modules/.tasks-${outputFiles[0].hash.replace(/\W/g, '')}.mjs`);
+if (!existsSync(bundle)) writeFileSync(bundle, outputFiles[0].contents);
+await import(pathToFileURL(bundle).href);
