@@ -1,7 +1,33 @@
-import type { ReactElement } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CrashGuard } from '@/components/feedback/CrashGuard';
+import { MAX_APP_WIDTH } from '@/constants';
+import { Providers } from '@/Providers';
+import { Router } from '@/router';
+import { watchConnectivity } from '@/services/connectivity';
+import { watchLibrary } from '@/store/library';
+import { receiveLinks } from '@/store/links';
+import { connectQueryClient, refreshLibraryQueries } from '@/store/queryClient';
+import { restoreSession } from '@/store/session';
 import { tw } from '@/styles';
 
 export function App(): ReactElement {
-  return <View style={tw`flex-1 bg-screen`} />;
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    watchConnectivity();
+    connectQueryClient();
+    watchLibrary(refreshLibraryQueries);
+    void Promise.all([restoreSession(), receiveLinks()]).then(() => setIsReady(true));
+  }, []);
+  return (
+    <View style={tw`flex-1 items-center bg-screen`}>
+      <StatusBar style="light" />
+      <View style={[tw`w-full flex-1 overflow-hidden`, { maxWidth: MAX_APP_WIDTH }]}>
+        <Providers>
+          <CrashGuard>{isReady && <Router />}</CrashGuard>
+        </Providers>
+      </View>
+    </View>
+  );
 }

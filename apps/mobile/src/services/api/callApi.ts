@@ -48,7 +48,7 @@ export async function callApi<E extends Endpoint>(
   const { response, text } = await exchange(
     serverUrl() + endpointUrl(endpoint, input as AnyInput),
     requestOf(endpoint, input as AnyInput, token),
-    { timeoutMs: endpoint.upload && UPLOAD_TIMEOUT_MS, ...options },
+    { ...options, timeoutMs: options.timeoutMs ?? (endpoint.upload && UPLOAD_TIMEOUT_MS) },
   );
   const reply = parseJson(text);
   if (!response.ok) {

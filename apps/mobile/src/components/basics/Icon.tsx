@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+import { PALETTE, type Tone } from '@/constants';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({ name, size = 24, tone = 'ink' }: Props): ReactElement {
+  return <Ionicons name={name} size={size} color={PALETTE[tone]} aria-hidden />;
+}

@@ -1,0 +1,76 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { PALETTE, SPACE } from '@/constants';
+import { useBottomClearance } from '@/hooks/useLayout';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { tw } from '@/styles';
+import { RetryBanner } from '../feedback/Banner';
+import { RowSkeletons } from '../feedback/Skeleton';
+import { ErrorState } from '../feedback/states';
+
+/** What `usePagedQuery` returns; a list held on the phone needs only `items`. */
+export interface ListSource<Item> {
+  items: readonly Item[];
+  isLoading?: boolean;
+  error?: unknown;
+  refetch?: () => unknown;
+  loadMore?: () => void;
+  isLoadingMore?: boolean;
+  /** Why the next page failed. */
+  moreError?: unknown;
+}
+
+export interface RowListProps<Item> {
+  source: ListSource<Item>;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Scrolls with the items. */
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** Shown once loaded with no items: an `EmptyState`. */
+  empty?: ReactElement;
+  skeleton?: ReactElement;
+  listProps?: Partial<FlashListProps<Item>>;
+}
+
+/** A recycling list with its loading, empty and error states, pull to refresh and endless paging. */
+export function RowList<Item>(props: RowListProps<Item>): ReactElement {
+  const { source, skeleton = <RowSkeletons /> } = props;
+  const { items, error, refetch, loadMore } = source;
+  const paddingBottom = useBottomClearance() + SPACE.md;
+  const pull = usePullToRefresh(refetch);
+  const retry = (): unknown => refetch?.();
+  const settled = error ? <ErrorState error={error} onRetry={retry} /> : props.empty;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={props.keyOf}
+      renderItem={({ item, index }) => props.renderItem(item, index)}
+      ListHeaderComponent={
+        <View>
+          {props.header}
+          {items.length > 0 && (
+            <RetryBanner error={error} onRetry={retry} style={tw`mx-md mb-sm`} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={source.isLoading ? skeleton : settled}
+      ListFooterComponent={
+        <View style={{ paddingBottom }}>
+          {source.isLoadingMore && skeleton}
+          <RetryBanner error={source.moreError} onRetry={() => loadMore?.()} style={tw`mx-md`} />
+          {props.footer}
+        </View>
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={pull && <RefreshControl {...pull} tintColor={PALETTE.ink} />}
+      // Otherwise a new first item, or a new sort order, lands out of sight above the old one.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
+      {...props.listProps}
+    />
+  );
+}

@@ -1,0 +1,132 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_APP_WIDTH, MOTION_MS, SPACE } from '@/constants';
+import { tw } from '@/styles';
+import { AppText } from '../basics/AppText';
+import { IconButton } from '../controls/IconButton';
+import { InSheetContext } from '../controls/Input';
+import { Overlays } from './Overlays';
+
+interface Props {
+  isOpen: boolean;
+  /** The user asked to leave. If `isOpen` stays true, as after a question, the sheet comes back. */
+  onClose: () => void;
+  title: string;
+  /** For rows, which bring their own side margins. */
+  isFlush?: boolean;
+  /** A fixed height in place of its content's, for content that grows and shrinks. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+const TALL = ['90%'];
+const TIMING = { duration: MOTION_MS.quick };
+
+/** Its content scrolls, and is mounted only while it is open. */
+export function Sheet(props: Props): ReactElement | null {
+  return props.isOpen ? <OpenSheet {...props} /> : null;
+}
+
+// A modal, not a portal: the content keeps its contexts, and focus and the back button stay inside.
+function OpenSheet({ onClose, title, isFlush, isTall, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const [dismissals, setDismissals] = useState(0);
+  useEffect(() => {
+    if (dismissals) sheet.current?.expand();
+  }, [dismissals]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView
+        style={[tw`w-full flex-1 self-center overflow-hidden`, { maxWidth: MAX_APP_WIDTH }]}
+      >
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={isTall ? TALL : undefined}
+          enableDynamicSizing={!isTall}
+          enablePanDownToClose
+          enableContentPanningGesture={process.env.EXPO_OS !== 'web'}
+          keyboardBlurBehavior="restore"
+          topInset={top + SPACE.lg}
+          animationConfigs={TIMING}
+          backdropComponent={Backdrop}
+          backgroundComponent={Ground}
+          handleComponent={Handle}
+          onClose={() => {
+            onClose();
+            setDismissals(count => count + 1);
+          }}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: bottom + SPACE.md }}
+          >
+            <View style={tw`flex-row items-center pb-sm pl-md pr-xs`}>
+              <AppText role="heading" variant="heading" numberOfLines={2} style={tw`flex-1`}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
+            </View>
+            <InSheetContext value>
+              <View style={!isFlush && tw`gap-md px-md`}>{children}</View>
+            </InSheetContext>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        <Overlays />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.7}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={[props.style, { top: -200 }]}
+    />
+  );
+}
+
+function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return (
+    <View
+      style={[
+        style,
+        tw`rounded-t-sheet border-t border-control bg-sheet`,
+        { pointerEvents: 'none' },
+      ]}
+    />
+  );
+}
+
+function Handle(): ReactElement {
+  return (
+    <View style={tw`items-center py-sm`}>
+      <View style={tw`h-1 w-10 rounded-full bg-faint`} />
+    </View>
+  );
+}

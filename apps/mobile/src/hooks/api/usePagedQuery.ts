@@ -1,0 +1,68 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import type { Endpoint, EndpointInput, EndpointReply, Page } from '@twinpicks/core';
+import { useMemo } from 'react';
+import type { z } from 'zod';
+import { callApi } from '@/services/api';
+import { forgetIfWithdrawn, useQueryScope, type QueryOptions } from './shared';
+
+type PagedEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
+
+/** Fits the `source` of `RowList` and `PosterGrid`. */
+export interface Paged<Reply extends Page<unknown>> {
+  items: Reply['items'];
+  /** For what a reply holds beside its items. */
+  firstPage: Reply | undefined;
+  error: Error | null;
+  isLoading: boolean;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+  hasMore: boolean;
+  loadMore: () => void;
+  isLoadingMore: boolean;
+  moreError: Error | null;
+}
+
+export function usePagedQuery<E extends PagedEndpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  options: QueryOptions = {},
+): Paged<EndpointReply<E>> {
+  type Reply = EndpointReply<E>;
+  const { enabled = true } = options;
+  const { queryKey, stored, keep } = useQueryScope<Reply>(endpoint, input, 'paged', options);
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam: cursor, signal }): Promise<Reply> => {
+      const paged = { ...input, query: { ...(input as { query?: object }).query, cursor } };
+      const call = callApi(endpoint, paged, { signal });
+      return (cursor ? call : keep(call)).catch(forgetIfWithdrawn(queryKey));
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    enabled,
+    meta: { ignoresLibrary: options.ignoresLibrary },
+    staleTime: options.staleMs ?? 0,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(
+    () => pages?.flatMap(page => page.items) ?? stored?.data.items ?? [],
+    [pages, stored],
+  );
+  const firstPage = pages?.[0] ?? stored?.data;
+  const failedOnMore = query.isFetchNextPageError && pages !== undefined;
+  return {
+    items,
+    firstPage,
+    error: failedOnMore ? null : query.error,
+    isLoading: enabled && !firstPage && (query.isPending || stored === undefined),
+    isFetching: query.isFetching,
+    refetch: query.refetch,
+    hasMore: query.hasNextPage,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    },
+    isLoadingMore: query.isFetchingNextPage,
+    moreError: failedOnMore ? query.error : null,
+  };
+}

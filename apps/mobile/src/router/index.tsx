@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useFreshUser } from '@/hooks/useFreshUser';
+import { OnboardingPage } from '@/pages/Onboarding';
+import { SignInPage } from '@/pages/SignIn';
+import { SignInLinkPage } from '@/pages/SignInLink';
+import { FriendsRuntime } from '@/slots/FriendsRuntime';
+import { LibraryRuntime } from '@/slots/LibraryRuntime';
+import { useLinkStore } from '@/store/links';
+import { useSessionStore } from '@/store/session';
+import { Navigator } from './Navigator';
+
+/** Sign-in and onboarding stand before the navigator, so no history entry can lead past them. */
+export function Router(): ReactElement {
+  const userId = useSessionStore(state => state.session?.user.id);
+  const signInToken = useLinkStore(state => state.signInToken);
+  if (signInToken) return <SignInLinkPage key={signInToken} />;
+  return userId ? <SignedIn key={userId} /> : <SignInPage />;
+}
+
+function SignedIn(): ReactElement {
+  const needsOnboarding = useSessionStore(state => state.needsOnboarding);
+  useFreshUser();
+  return (
+    <>
+      <LibraryRuntime />
+      {!needsOnboarding && <FriendsRuntime />}
+      {needsOnboarding ? <OnboardingPage /> : <Navigator />}
+    </>
+  );
+}

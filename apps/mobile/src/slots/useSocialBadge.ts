@@ -1,0 +1,4 @@
+/** The count on the Social tab. */
+export function useSocialBadge(): number {
+  return 0;
+}
