@@ -1,0 +1,2 @@
+export type { Match, MatchQuery, OutsideIds } from './match';
+export { type Matcher, openMatcher } from './matcher';

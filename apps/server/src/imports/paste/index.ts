@@ -1,0 +1,2 @@
+export type { IgnoredLine, PastedLine, PasteOptions, TitleLine } from './pasted-line';
+export { readPaste } from './read-paste';
