@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFreshUser } from '@/hooks/useFreshUser';
+import { useNotificationSetup } from '@/hooks/useNotificationSetup';
 import { OnboardingPage } from '@/pages/Onboarding';
 import { SignInPage } from '@/pages/SignIn';
 import { SignInLinkPage } from '@/pages/SignInLink';
@@ -20,6 +21,7 @@ export function Router(): ReactElement {
 function SignedIn(): ReactElement {
   const needsOnboarding = useSessionStore(state => state.needsOnboarding);
   useFreshUser();
+  useNotificationSetup();
   return (
     <>
       <LibraryRuntime />

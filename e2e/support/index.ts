@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export * from './check-screen';
+export * from './fixtures';
+export * from './titles';
