@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint, editStamp, okSchema, pageOf, pageQuery } from '../api';
 import { titleIdSchema } from '../catalog';
+import { markSchema } from '../library';
 import { listIdSchema, listItemSchema, listNameSchema, listSchema } from './list';
 
 const customListId = z
@@ -61,7 +62,7 @@ export const listsApi = {
     summary: 'Add a title to a list; with `fromListId`, move it from that one',
     params: itemParams,
     body: editStamp.extend({ fromListId: listIdSchema.optional() }),
-    response: okSchema,
+    response: markSchema,
   }),
   reorderItem: defineEndpoint({
     method: 'POST',
@@ -77,6 +78,6 @@ export const listsApi = {
     summary: 'Take a title out of a list',
     params: itemParams,
     query: editStamp,
-    response: okSchema,
+    response: markSchema,
   }),
 };

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { readRows, type KeyValueStorage } from '@/services/queue';
-import { emptyLibrary, type Library } from '../library';
+import { emptyLibrary, STALE_REVISION, type CustomList, type Library } from '../library';
 import { cacheKey, evictCaches } from './cacheKeys';
 import { packEntry, unpackEntry, type PackedEntry } from './packing';
 
@@ -22,6 +22,11 @@ interface Shard {
 
 interface Index extends Omit<Confirmed, 'library'> {
   shardVersions: number[];
+  matchups: Library['matchups'];
+}
+
+interface PackedList extends Omit<CustomList, 'items'> {
+  items: [titleId: string, position: number][];
 }
 
 function shardOf(titleId: string): number {
@@ -39,6 +44,7 @@ export class LibraryCache {
     version: 0,
     isChanged: false,
   }));
+  private writtenLists = new Map<string, CustomList | null>();
   private isOutOfRoom = false;
 
   constructor(storage: KeyValueStorage, accountId: string) {
@@ -65,6 +71,14 @@ export class LibraryCache {
         if (mark) library.marks.set(title.id, mark);
       }
     });
+    library.matchups = index?.matchups ?? [];
+    for (const [name, row] of rows) {
+      if (!name.startsWith('list:')) continue;
+      const { items, ...list } = row as PackedList;
+      if (!items.every(([titleId]) => library.titles.has(titleId))) list.revision = STALE_REVISION;
+      library.lists.set(list.id, { ...list, items: new Map(items) });
+    }
+    this.writtenLists = new Map(library.lists);
     return { library, version, clockOffsetMs: index?.clockOffsetMs ?? 0 };
   }
 
@@ -77,6 +91,7 @@ export class LibraryCache {
 
   noteAllChanged(): void {
     this.shards.forEach(shard => (shard.isChanged = true));
+    this.writtenLists.forEach((_, id) => this.writtenLists.set(id, null));
   }
 
   /** Never rejects. A library that does not fit leaves the room to the queue, until next start. */
@@ -103,12 +118,24 @@ export class LibraryCache {
       await this.writeRow(`shard:${number}`, { version: version ?? 0, entries });
       Object.assign(shard, { version: version ?? 0, isChanged: false });
     }
+    await this.writeLists(library.lists);
     // Last, so that it never claims a version which the shards lack.
     const shardVersions = this.shards.map(shard => shard.version);
-    await this.writeRow('index', { version, clockOffsetMs, shardVersions });
+    const { matchups } = library;
+    await this.writeRow('index', { version, clockOffsetMs, shardVersions, matchups });
   }
 
-  private writeRow(name: string, value: Shard | Index): Promise<void> {
+  private async writeLists(lists: Library['lists']): Promise<void> {
+    for (const [id, list] of lists) {
+      if (this.writtenLists.get(id) === list) continue;
+      await this.writeRow(`list:${id}`, { ...list, items: [...list.items] });
+    }
+    const gone = [...this.writtenLists.keys()].filter(id => !lists.has(id));
+    if (gone.length) await this.storage.multiRemove(gone.map(id => `${this.prefix}list:${id}`));
+    this.writtenLists = new Map(lists);
+  }
+
+  private writeRow(name: string, value: Shard | Index | PackedList): Promise<void> {
     return this.storage.setItem(this.prefix + name, JSON.stringify(value));
   }
 }

@@ -15,7 +15,9 @@ import {
 import { evictCaches } from '../cache/cacheKeys';
 import { applyEdit, type EditContent, type LibraryEdit } from '../edits';
 import { blankState, type LibraryState } from '../state';
+import { pullLists } from './pullLists';
 import { pullMarks } from './pullMarks';
+import { pullMatchups } from './pullMatchups';
 import { Replica } from './Replica';
 import { sendEdit } from './sendEdit';
 
@@ -130,13 +132,17 @@ export class AccountSync {
     const before = this.replica.confirmed;
     let pullError: unknown = null;
     try {
-      await pullMarks(this.replica, this.call);
+      for (const pullPart of [pullMarks, pullLists, pullMatchups]) {
+        const { library } = this.replica.confirmed;
+        await pullPart(this.replica, this.call);
+        if (this.replica.confirmed.library !== library || !this.state.isComplete) this.rebuild();
+      }
+      this.publish({ pullError });
     } catch (error) {
       pullError = error;
+      this.rebuild({ pullError });
     }
-    const hasChanged = this.replica.confirmed.library !== before.library;
-    if (hasChanged) this.rebuild({ pullError });
-    else this.publish({ pullError });
+    const hasChanged = this.replica.confirmed.library.marks !== before.library.marks;
     if (hasChanged && before.version !== null) this.options.onServerChange();
     await this.replica.inTurn(() => this.replica.save());
     return pullError === null;
@@ -169,12 +175,12 @@ export class AccountSync {
     const library = produce(this.replica.confirmed.library, draft => {
       for (const edit of pending) applyEdit(draft, edit);
     });
-    this.publish({ ...changes, library });
+    this.publish({ ...changes, library, isComplete: this.replica.confirmed.version !== null });
   }
 
   private publish(changes: Partial<LibraryState>): void {
     if (this.stopping.signal.aborted) return;
-    this.state = { ...this.state, ...changes, isComplete: this.replica.confirmed.version !== null };
+    this.state = { ...this.state, ...changes };
     this.options.onState(this.state);
   }
 }

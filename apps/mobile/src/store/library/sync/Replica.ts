@@ -1,8 +1,10 @@
-import { produce } from 'immer';
+import { enablePatches, produce } from 'immer';
 import type { Mark, TitleSummary } from '@twinpicks/core';
 import { createTurns, type KeyValueStorage } from '@/services/queue';
 import { LibraryCache, type Confirmed } from '../cache/LibraryCache';
 import { emptyLibrary } from '../library';
+
+enablePatches();
 
 /** The phone's copy of what the server has confirmed for one account. */
 export class Replica {
@@ -22,17 +24,24 @@ export class Replica {
   }
 
   change(recipe: (draft: Confirmed) => void): void {
-    this.confirmed = produce(this.confirmed, recipe);
+    this.confirmed = produce(this.confirmed, recipe, patches => {
+      for (const [, part, titleId] of patches.map(patch => patch.path)) {
+        if (part === 'titles' || part === 'marks') this.cache.noteChange(String(titleId));
+      }
+    });
   }
 
   put(entries: { title: TitleSummary; mark?: Mark }[]): void {
-    this.change(({ library }) => {
-      for (const { title, mark } of entries) {
-        library.titles.set(title.id, title);
-        if (mark) library.marks.set(title.id, mark);
-        this.cache.noteChange(title.id);
-      }
-    });
+    if (!entries.length) return;
+    // Outside immer, which would compare every entry of both maps to find these few.
+    const { library } = this.confirmed;
+    const [titles, marks] = [new Map(library.titles), new Map(library.marks)];
+    for (const { title, mark } of entries) {
+      titles.set(title.id, title);
+      if (mark) marks.set(title.id, mark);
+      this.cache.noteChange(title.id);
+    }
+    this.confirmed = { ...this.confirmed, library: { ...library, titles, marks } };
   }
 
   forget(): void {

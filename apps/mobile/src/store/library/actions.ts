@@ -1,11 +1,13 @@
 import {
   applyMarkEdit,
   blankMark,
+  playMatchup,
   type Mark,
   type MarkChange,
   type TitleSummary,
 } from '@twinpicks/core';
-import type { MarkFields } from './edits';
+import max from 'lodash/max';
+import type { ListEditContent, MarkFields } from './edits';
 import { markOf, summaryOf } from './library';
 import { activeSync } from './sync/lifecycle';
 
@@ -32,4 +34,26 @@ export async function editMark(title: TitleSummary, fields: MarkFields): Promise
 
 export async function undoMarkEdit({ opId, title, change }: MarkReceipt): Promise<void> {
   await activeSync().submit(() => ({ content: { kind: 'undo', title, undoneOpId: opId, change } }));
+}
+
+export async function recordMatchup(winner: TitleSummary, loser: TitleSummary): Promise<void> {
+  await activeSync().submit(({ library }) => {
+    const outcome = playMatchup(markOf(library, winner.id), markOf(library, loser.id));
+    return { content: { kind: 'matchup', winner, loser, outcome } };
+  });
+}
+
+export async function editList(content: ListEditContent): Promise<void> {
+  const list = { id: content.list.id, name: content.list.name };
+  await activeSync().submit(({ library }) => {
+    const changed = [
+      library.lists.get(list.id),
+      'title' in content ? library.marks.get(content.title.id) : undefined,
+      'fromListId' in content ? library.lists.get(content.fromListId ?? '') : undefined,
+    ];
+    return {
+      content: { ...content, list, ...('title' in content && { title: summaryOf(content.title) }) },
+      laterThan: max(changed.map(part => part?.updatedAt)),
+    };
+  });
 }

@@ -1,0 +1,3 @@
+export { applyEdit } from './applyEdit';
+export { describeEdit } from './describeEdit';
+export type * from './types';
