@@ -1,6 +1,12 @@
 export { cacheKey } from './cache/cacheKeys';
 export { describeEdit, type LibraryEdit, type ListRef, type MarkFields } from './edits';
-export { markedTitles, placementsIn, type CustomList, type Library, type MarkedTitle } from './library';
+export {
+  markedTitles,
+  placementsIn,
+  type CustomList,
+  type Library,
+  type MarkedTitle,
+} from './library';
 export * from './actions';
 export { currentLibrary, useLibraryStore } from './state';
 export { stopLibrary, syncLibrary, waitUntilSent, watchLibrary } from './sync/lifecycle';

@@ -1,4 +1,14 @@
-import { blankMark, builtInPosition, comparePlacements, isBuiltInList, type Mark, type Matchup, type Placement, type TitleList, type TitleSummary } from '@twinpicks/core';
+import {
+  blankMark,
+  builtInPosition,
+  comparePlacements,
+  isBuiltInList,
+  type Mark,
+  type Matchup,
+  type Placement,
+  type TitleList,
+  type TitleSummary,
+} from '@twinpicks/core';
 import { enableMapSet } from 'immer';
 
 // A Map of 20,000 entries copies many times faster than an object of them.

@@ -32,16 +32,12 @@ export class Replica {
   }
 
   put(entries: { title: TitleSummary; mark?: Mark }[]): void {
-    if (!entries.length) return;
-    // Outside immer, which would compare every entry of both maps to find these few.
-    const { library } = this.confirmed;
-    const [titles, marks] = [new Map(library.titles), new Map(library.marks)];
-    for (const { title, mark } of entries) {
-      titles.set(title.id, title);
-      if (mark) marks.set(title.id, mark);
-      this.cache.noteChange(title.id);
-    }
-    this.confirmed = { ...this.confirmed, library: { ...library, titles, marks } };
+    this.change(({ library }) => {
+      for (const { title, mark } of entries) {
+        library.titles.set(title.id, title);
+        if (mark) library.marks.set(title.id, mark);
+      }
+    });
   }
 
   forget(): void {
