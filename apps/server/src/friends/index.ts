@@ -1,3 +1,8 @@
 import type { Feature } from '../services';
+import { requestRoutes } from './request-routes';
 
-export const friends: Feature = {};
+export const friends: Feature = {
+  routes(router, services) {
+    requestRoutes(router, services);
+  },
+};
