@@ -1,1 +1,4 @@
-export {};
+export * from './taste/liking';
+export * from './taste/profile';
+export * from './taste/scorer';
+export * from './variety';
