@@ -1,1 +1,4 @@
-export {};
+export * from './api';
+export * from './import';
+export * from './limits';
+export * from './row';
