@@ -2,9 +2,11 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { catalogApi } from '@twinpicks/core';
+import { slicePage } from '../http/paging';
 import { starterCatalogFolder } from '../paths';
 import type { Feature, Services } from '../services';
 import type { CatalogTitle } from './catalog-title';
+import { TitleSearch } from './search/title-search';
 import { storeTitles } from './store-titles';
 import { titles } from './tables';
 
@@ -28,6 +30,10 @@ export async function loadConfiguredCatalog({ config, db }: Services): Promise<v
 
 export const catalog: Feature = {
   routes(router, services) {
+    const search = new TitleSearch(services.catalog);
+    router.add(catalogApi.search, async ({ query, user }) =>
+      slicePage(await search.find(query.q, query.type, await services.libraries.of(user)), query),
+    );
     router.add(catalogApi.title, ({ params, user }) =>
       services.catalog.require(params.titleId, user.id),
     );
