@@ -1,6 +1,94 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import type { Membership, MembershipTier } from '@twinpicks/core';
+import { useState, type ReactElement } from 'react';
+import {
+  AppText,
+  Button,
+  ErrorState,
+  PinnedAction,
+  RetryBanner,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components';
+import { tw } from '@/styles';
+import { Benefits } from './Benefits';
+import { TierPicker } from './TierPicker';
+import { useMembership } from './useMembership';
+
+/** Undefined where buying this tier would change nothing. */
+function purchaseLabel({ subscription }: Membership, tier: MembershipTier): string | undefined {
+  if (!subscription) return `Join for ${tier.price} a month`;
+  if (!subscription.renews) return `Resume for ${tier.price} a month`;
+  return tier.id === subscription.tierId ? undefined : `Switch to ${tier.price} a month`;
+}
 
 export function MembershipPage(): ReactElement {
-  return <Screen title="Membership" />;
+  const { query, underWay, purchase, restore, cancel } = useMembership();
+  const [chosenId, setChosenId] = useState<string>();
+  const { data: membership, error, refetch } = query;
+  if (!membership) {
+    return (
+      <Screen title="Membership">
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonGroup style={tw`gap-md`}>
+            <Skeleton style={tw`h-14 w-2/3`} />
+            <Skeleton style={tw`h-36`} />
+            <Skeleton style={tw`h-28`} />
+          </SkeletonGroup>
+        )}
+      </Screen>
+    );
+  }
+
+  const { tiers, subscription, takesPayment } = membership;
+  const tier = tiers.find(({ id }) => id === (chosenId ?? subscription?.tierId)) ?? tiers[0];
+  const label = tier && purchaseLabel(membership, tier);
+  const paymentNote = !takesPayment && (
+    <AppText variant="small" tone="soft" isCentred>
+      No payment is taken: this server has no billing.
+    </AppText>
+  );
+  const footer = label && (
+    <PinnedAction
+      label={label}
+      onPress={() => purchase(tier.id)}
+      isBusy={underWay === 'purchase'}
+      isDisabled={underWay !== undefined}
+    >
+      {paymentNote}
+    </PinnedAction>
+  );
+  return (
+    <Screen title="Membership" footer={footer} onRefresh={refetch}>
+      <RetryBanner error={error} onRetry={refetch} />
+      <Benefits membership={membership} />
+      <TierPicker
+        tiers={tiers}
+        chosenId={tier?.id}
+        currentId={subscription?.tierId}
+        onChoose={setChosenId}
+      />
+      {!footer && paymentNote}
+      {subscription?.renews && (
+        <Button
+          isSmall
+          kind="danger"
+          label="Cancel membership"
+          onPress={() => void cancel()}
+          isBusy={underWay === 'cancel'}
+          isDisabled={underWay !== undefined}
+        />
+      )}
+      <Button
+        isSmall
+        kind="quiet"
+        label="Restore purchase"
+        onPress={restore}
+        isBusy={underWay === 'restore'}
+        isDisabled={underWay !== undefined}
+      />
+    </Screen>
+  );
 }
