@@ -31,6 +31,23 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_appleSubject_unique" UNIQUE("apple_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "offer_loads" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "offer_loads_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"is_complete" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"load_id" integer NOT NULL,
+	"title_id" text NOT NULL,
+	"region" text NOT NULL,
+	"service_key" text NOT NULL,
+	"type" text NOT NULL,
+	"service" text NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "offers_load_id_title_id_region_service_key_type_pk" PRIMARY KEY("load_id","title_id","region","service_key","type")
+);
+--> statement-breakpoint
 CREATE TABLE "titles" (
 	"id" text PRIMARY KEY NOT NULL,
 	"media_type" text NOT NULL,
@@ -135,6 +152,13 @@ CREATE TABLE "lists" (
 	CONSTRAINT "lists_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "local_subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"tier_id" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "matchups" (
 	"user_id" uuid NOT NULL,
 	"version" bigint NOT NULL,
@@ -167,6 +191,7 @@ ALTER TABLE "marks" ADD CONSTRAINT "marks_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "list_items" ADD CONSTRAINT "list_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "list_items" ADD CONSTRAINT "list_items_user_id_list_id_lists_user_id_id_fk" FOREIGN KEY ("user_id","list_id") REFERENCES "public"."lists"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lists" ADD CONSTRAINT "lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "local_subscriptions" ADD CONSTRAINT "local_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matchups" ADD CONSTRAINT "matchups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -174,6 +199,7 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "sign_in_links_email" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username" ON "users" USING btree (lower("username") text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "users_push_token" ON "users" USING btree ("push_token") WHERE "users"."push_token" is not null;--> statement-breakpoint
+CREATE INDEX "offers_streams" ON "offers" USING btree ("service_key","region","load_id") WHERE "offers"."type" = 'stream';--> statement-breakpoint
 CREATE INDEX "titles_owner" ON "titles" USING btree ("owner_id") WHERE "titles"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_user_b" ON "friendships" USING btree ("user_b");--> statement-breakpoint
