@@ -1,4 +1,6 @@
-export { expect } from '@playwright/test';
 export * from './check-screen';
 export * from './fixtures';
+export * from './locators';
+export * from './sign-in';
 export * from './titles';
+export { expect } from '@playwright/test';

@@ -8,7 +8,7 @@ import { PALETTE, TAB_BAR_HEIGHT, TYPE } from '@/constants';
 import { CommunityPage } from '@/pages/Community';
 import { HubPage } from '@/pages/Hub';
 import { ListsPage } from '@/pages/Lists';
-import { SearchPage } from '@/pages/Search';
+import { SearchPage, type SearchParams } from '@/pages/Search';
 import { SocialPage } from '@/pages/Social';
 import { useSocialBadge } from '@/slots/useSocialBadge';
 import { tw } from '@/styles';
@@ -21,7 +21,9 @@ export const TABS = [
   { name: 'Community', path: 'community', page: CommunityPage, icon: 'planet' },
 ] as const;
 
-export type TabParams = Record<(typeof TABS)[number]['name'], undefined>;
+export type TabParams = Record<Exclude<(typeof TABS)[number]['name'], 'Search'>, undefined> & {
+  Search: SearchParams;
+};
 
 const Tab = createBottomTabNavigator<TabParams>();
 

@@ -8,25 +8,27 @@ import { FriendsRuntime } from '@/slots/FriendsRuntime';
 import { LibraryRuntime } from '@/slots/LibraryRuntime';
 import { useLinkStore } from '@/store/links';
 import { useSessionStore } from '@/store/session';
+import { stateOfPath } from './linking';
 import { Navigator } from './Navigator';
 
 /** Sign-in and onboarding stand before the navigator, so no history entry can lead past them. */
 export function Router(): ReactElement {
   const userId = useSessionStore(state => state.session?.user.id);
   const signInToken = useLinkStore(state => state.signInToken);
-  if (signInToken) return <SignInLinkPage key={signInToken} />;
+  if (signInToken) return <SignInLinkPage key={signInToken} token={signInToken} />;
   return userId ? <SignedIn key={userId} /> : <SignInPage />;
 }
 
 function SignedIn(): ReactElement {
   const needsOnboarding = useSessionStore(state => state.needsOnboarding);
+  const hasLinkWaiting = useLinkStore(state => stateOfPath(state.pendingPath) !== undefined);
   useFreshUser();
   useNotificationSetup();
   return (
     <>
       <LibraryRuntime />
       {!needsOnboarding && <FriendsRuntime />}
-      {needsOnboarding ? <OnboardingPage /> : <Navigator />}
+      {needsOnboarding ? <OnboardingPage hasLinkWaiting={hasLinkWaiting} /> : <Navigator />}
     </>
   );
 }

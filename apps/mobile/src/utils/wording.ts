@@ -1,4 +1,4 @@
-import type { MarkState, MediaType, TitleSummary } from '@twinpicks/core';
+import type { MarkState, MediaType, Region, TitleSummary } from '@twinpicks/core';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
@@ -26,6 +26,8 @@ export const MEDIA_WORDS: Record<MediaType, MediaWords> = {
   tv: { hub: 'TV', one: 'show', many: 'shows', verb: 'watch', done: 'watched', creator: 'Creator' },
   book: { hub: 'Books', one: 'book', many: 'books', verb: 'read', done: 'read', creator: 'Author' },
 };
+
+export const REGION_NAMES: Record<Region, string> = { UK: 'United Kingdom', US: 'United States' };
 
 const STATE_LABELS: Record<MarkState, string> = {
   watched: 'Watched',

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { PALETTE, SPACE } from '@/constants';
 import { useBottomClearance } from '@/hooks/useLayout';
@@ -31,7 +31,7 @@ export interface RowListProps<Item> {
   /** Shown once loaded with no items: an `EmptyState`. */
   empty?: ReactElement;
   skeleton?: ReactElement;
-  listProps?: Partial<FlashListProps<Item>>;
+  listProps?: Partial<FlashListProps<Item>> & { ref?: Ref<FlashListRef<Item>> };
 }
 
 /** A recycling list with its loading, empty and error states, pull to refresh and endless paging. */

@@ -1,6 +1,85 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import upperFirst from 'lodash/upperFirst';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  AppText,
+  EmptyState,
+  ErrorState,
+  MarkSheet,
+  PinnedAction,
+  Poster,
+  RetryBanner,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components';
+import { POSTER_RATIO, RADIUS } from '@/constants';
+import { useRouteParams } from '@/hooks/useAppNavigation';
+import { useAppWidth } from '@/hooks/useLayout';
+import { hasStatus } from '@/services/api';
+import { TitleAvailability } from '@/slots/TitleAvailability';
+import { TitleFriendRatings } from '@/slots/TitleFriendRatings';
+import { TitleListButton } from '@/slots/TitleListButton';
+import { TitleSendButton } from '@/slots/TitleSendButton';
+import { tw } from '@/styles';
+import { MEDIA_WORDS } from '@/utils/wording';
+import { CatalogFacts, OwnFacts } from './facts';
+import { useTitle } from './useTitle';
+
+const POSTER_SHARE = 0.54;
 
 export function TitleDetailPage(): ReactElement {
-  return <Screen title="Title" />;
+  const { titleId } = useRouteParams<'Title'>();
+  const { data: title, error, isLoading, refetch } = useTitle(titleId);
+  const [isMarking, setIsMarking] = useState(false);
+  const width = Math.round(useAppWidth() * POSTER_SHARE);
+
+  if (!title) {
+    return (
+      <Screen>
+        {isLoading ? (
+          <SkeletonGroup style={tw`items-center gap-md`}>
+            <Skeleton style={{ width, height: width / POSTER_RATIO }} />
+            <Skeleton style={tw`h-8 w-2/3`} />
+            <Skeleton style={tw`h-24 w-full`} />
+          </SkeletonGroup>
+        ) : hasStatus(error, 400, 404) ? (
+          <EmptyState
+            icon="help"
+            title="No such title"
+            message="Go back and search for it by name."
+          />
+        ) : (
+          <ErrorState error={error} onRetry={refetch} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen footer={<PinnedAction label="Mark or rate" onPress={() => setIsMarking(true)} />}>
+      <View style={tw`items-center gap-xs`}>
+        <Poster title={title} width={width} radius={RADIUS.panel} />
+        <AppText role="heading" variant="title" isCentred style={tw`mt-3 max-w-full`}>
+          {title.name}
+        </AppText>
+        <AppText variant="small" tone="soft" isCentred>
+          {[title.year, upperFirst(MEDIA_WORDS[title.mediaType].one), ...title.genres.slice(0, 3)]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+      </View>
+      <View style={tw`flex-row gap-sm`}>
+        <TitleListButton title={title} />
+        <TitleSendButton title={title} />
+      </View>
+      <OwnFacts title={title} />
+      <RetryBanner error={title.synopsis === undefined ? error : null} onRetry={refetch} />
+      {title.synopsis ? <AppText selectable>{title.synopsis}</AppText> : null}
+      <CatalogFacts title={title} />
+      <TitleAvailability title={title} />
+      <TitleFriendRatings title={title} />
+      {isMarking && <MarkSheet title={title} onClose={() => setIsMarking(false)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Button, Icon, Tappable } from '@/components';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { tw } from '@/styles';
+
+const TILES = [
+  { page: 'Swipe', icon: 'layers', detail: 'Mark titles', isMain: true },
+  { page: 'Rank', icon: 'podium', detail: 'Head to head', isMain: false },
+  { page: 'Recs', icon: 'sparkles', detail: 'Five picks', isMain: false },
+] as const;
+
+export function Shortcuts(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <View style={tw`gap-sm`}>
+      <View style={tw`flex-row gap-sm`}>
+        {TILES.map(({ page, icon, detail, isMain }) => (
+          <Tappable
+            key={page}
+            aria-label={page}
+            accessibilityHint={detail}
+            onPress={() => navigation.navigate(page)}
+            style={tw.style('flex-1 rounded-panel p-3', isMain ? 'bg-accent' : 'bg-card')}
+          >
+            <Icon name={icon} />
+            <AppText variant="section" style={tw`mt-3`}>
+              {page}
+            </AppText>
+            <AppText variant="caption" tone={isMain ? 'ink' : 'soft'}>
+              {detail}
+            </AppText>
+          </Tappable>
+        ))}
+      </View>
+      <View style={tw`flex-row gap-sm`}>
+        <Button
+          isSmall
+          icon="download-outline"
+          label="Import"
+          onPress={() => navigation.navigate('Import')}
+          style={tw`flex-1 rounded-panel`}
+        />
+        <Button
+          isSmall
+          icon="telescope-outline"
+          label="Deep mode"
+          onPress={() => navigation.navigate('Deep')}
+          style={tw`flex-1 rounded-panel`}
+        />
+      </View>
+    </View>
+  );
+}
