@@ -28,7 +28,7 @@ const settingsSchema = z
   .object({
     PORT: z
       .string()
-      .refine(port => /^\d+$/.test(port) && Number(port) <= 65535, 'must be a number up to 65535')
+      .refine(port => /^[1-9]\d*$/.test(port) && Number(port) <= 65535, 'must be from 1 to 65535')
       .transform(Number)
       .default(3000),
     HOST: z
@@ -36,7 +36,7 @@ const settingsSchema = z
       .refine(host => isIP(host) || /^[\w.-]+$/.test(host), 'must be a host name or an IP address')
       .default('127.0.0.1'),
     PUBLIC_URL: address(/^https?$/, 'https://picks.example.org')
-      .refine(url => URL.parse(url)?.pathname === '/', 'must have no path')
+      .refine(url => !URL.canParse(url) || new URL(url).pathname === '/', 'must have no path')
       .transform(url => new URL(url).origin)
       .optional(),
     TRUST_PROXY: z.string().refine(isAddressList, 'must list IP addresses or ranges').optional(),

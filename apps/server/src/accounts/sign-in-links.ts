@@ -38,7 +38,8 @@ export async function issueLink(
 export async function sendLink(services: Services, email: string): Promise<void> {
   await services.limiter.spend(MAILS_PER_ADDRESS, email);
   const mail = await issueLink(services, email);
-  await services.mailer.sendSignIn(mail).catch((error: NodeJS.ErrnoException) => {
+  await services.mailer.sendSignIn(mail).catch(async (error: NodeJS.ErrnoException) => {
+    await services.limiter.refund(MAILS_PER_ADDRESS, email);
     // The mail server's own words can quote the address.
     services.log.error({ code: error.code }, 'sign-in mail was not sent; check SMTP_URL');
     throw new HttpError(503, 'mail_unavailable', 'The mail could not be sent. Try again shortly.');

@@ -29,6 +29,8 @@ export const users = pgTable(
     isSample: boolean().notNull().default(false),
     /** Rises with each change to the library. Sync and every cache of a library go by it. */
     libraryVersion: bigint({ mode: 'number' }).notNull().default(0),
+    /** Set by a restore: what a phone read before this version no longer holds. */
+    libraryRestoredVersion: bigint({ mode: 'number' }).notNull().default(0),
     createdAt: instant().notNull(),
   },
   table => [

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -7,6 +8,9 @@ import { migrationsFolder } from '../paths';
 import type { Connection } from './database';
 
 const POOL_SIZE = 16;
+
+/** Starts the name of each process's connections, so that a restore can see who else is there. */
+export const APPLICATION = 'twinpicks';
 
 /** Servers that start together take turns, under a lock that ends with the connection. */
 async function migrateInTurn(pool: pg.Pool): Promise<void> {
@@ -22,7 +26,12 @@ async function migrateInTurn(pool: pg.Pool): Promise<void> {
 }
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Connection> {
-  const pool = new pg.Pool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    application_name: `${APPLICATION} ${randomUUID()}`,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 10_000,
+  });
   // Unheard, either event would end the process when PostgreSQL restarts.
   pool.on('error', err => log.warn({ err }, 'an idle database connection ended'));
   pool.on('connect', client => client.on('error', () => undefined));

@@ -49,6 +49,14 @@ export class RateLimiter {
     if (window!.count > limit.max) throw refusal(limit, window!.wait);
   }
 
+  /** Gives back a use that came to nothing through no fault of the caller's. */
+  async refund(limit: RateLimit, subject: string): Promise<void> {
+    await this.db
+      .update(rateWindows)
+      .set({ count: sql`${rateWindows.count} - 1` })
+      .where(eq(rateWindows.key, keyOf(limit, subject)));
+  }
+
   async reset(limit: RateLimit, subject: string): Promise<void> {
     await this.db.delete(rateWindows).where(eq(rateWindows.key, keyOf(limit, subject)));
   }
