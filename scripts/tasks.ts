@@ -1,8 +1,10 @@
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { APP, buildWebApp, bundlePhoneApps } from './build-app';
+import { buildWebApp, bundlePhoneApps } from './build-app';
 import { buildServer } from './build-server';
+import { serveToLocalNetwork, startExpo } from './phone';
 import { announce, runTool } from './shell';
+import { runTests } from './test';
 
 const [task = '', ...args] = process.argv.slice(2);
 
@@ -20,6 +22,7 @@ async function build(): Promise<void> {
 
 const tasks: Record<string, () => Promise<void> | void> = {
   build,
+  prepare: build,
   bundles: bundlePhoneApps,
   server: () => runServerCommand(),
   async start() {
@@ -31,14 +34,15 @@ const tasks: Record<string, () => Promise<void> | void> = {
     await buildWebApp();
     await runServerCommand('demo');
   },
+  async phone() {
+    const serverUrl = serveToLocalNetwork();
+    await buildWebApp();
+    await runServerCommand();
+    startExpo(serverUrl);
+  },
   async test() {
     await build();
-    announce('Core and server tests');
-    runTool(['vitest', 'run']);
-    announce('App tests, as iOS and as Android');
-    runTool(['jest'], { cwd: APP });
-    announce('Browser tests');
-    runTool(['playwright', 'test', '--config', 'e2e']);
+    await runTests();
   },
   async bench() {
     await buildServer();

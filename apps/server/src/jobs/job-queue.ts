@@ -22,6 +22,11 @@ interface Definition extends JobOptions {
   workerIds: string[];
 }
 
+export interface WaitingJob {
+  name: string;
+  data: object;
+}
+
 const RETRIES = 3;
 
 /** Durable background work on pg-boss. A job can run twice, so its handler must allow for that. */
@@ -71,8 +76,20 @@ export class JobQueue {
     await this.boss.stop({ graceful: true, timeout: 10_000 });
   }
 
-  private async startWorkers(name: string, definition: Definition): Promise<void> {
-    const { concurrency = 1, expireInSeconds = 120, isSingleton, cron } = definition;
+  /** After a restore: drops the waiting jobs, and queues the backup's. No worker may be running. */
+  async replaceWaiting(jobs: WaitingJob[]): Promise<void> {
+    await this.boss.start();
+    await this.connection.executeSql('delete from pgboss.job');
+    for (const { name, data } of jobs) {
+      if (!this.definitions.has(name)) continue;
+      await this.createQueue(name);
+      await this.boss.send(name, data);
+    }
+    await this.stop();
+  }
+
+  private async createQueue(name: string): Promise<void> {
+    const { expireInSeconds = 120, isSingleton } = this.definitions.get(name)!;
     await this.boss.createQueue(name, {
       name,
       policy: isSingleton ? 'singleton' : 'standard',
@@ -81,6 +98,11 @@ export class JobQueue {
       retryBackoff: true,
       expireInSeconds,
     });
+  }
+
+  private async startWorkers(name: string, definition: Definition): Promise<void> {
+    const { concurrency = 1, cron } = definition;
+    await this.createQueue(name);
     if (cron) await this.boss.schedule(name, cron);
     while (definition.workerIds.length < concurrency) {
       const options = { includeMetadata: true, pollingIntervalSeconds: cron ? 30 : 2 } as const;

@@ -26,6 +26,10 @@ export function readRoutes(router: Router, { db, catalog, clock }: Services): vo
   });
 
   router.add(libraryApi.changes, async ({ user, query: { since, limit, cursor } }) => {
+    const now = clock.now().toISOString();
+    if (since && since < user.libraryRestoredVersion) {
+      return { items: [], nextCursor: null, version: 0, now };
+    }
     const [version, titleId] = decodeCursor(changeCursor, cursor) ?? [since + 1, ''];
     const rows = await selectMarks(
       db,
@@ -46,7 +50,7 @@ export function readRoutes(router: Router, { db, catalog, clock }: Services): vo
       nextCursor,
       // Read before the rows were, so no change up to it can have been missed.
       version: user.libraryVersion,
-      now: clock.now().toISOString(),
+      now,
     };
   });
 }

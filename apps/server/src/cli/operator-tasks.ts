@@ -1,0 +1,51 @@
+import { backUp } from '../backup/back-up';
+import { restore } from '../backup/restore';
+import { OperatorError } from '../operator-error';
+import { listReports } from '../reports/list-reports';
+import type { Services } from '../services';
+
+/** Plain data, since it may cross to the server that holds the database. Paths are absolute. */
+export type OperatorTask =
+  | { kind: 'nightly'; name?: string }
+  | { kind: 'reports'; limit: number }
+  | { kind: 'backup'; file: string }
+  | { kind: 'restore'; file: string; isReplacing: boolean };
+
+export interface Progress {
+  phase: string;
+  done: number;
+  total: number;
+}
+
+/** Resolves to what the operator should read. */
+export type TaskRunner = (
+  task: OperatorTask,
+  onProgress: (progress: Progress) => void,
+) => Promise<string>;
+
+const figure = (count: number): string => count.toLocaleString('en');
+
+async function runNightly({ nightly, catalog }: Services, name?: string): Promise<string> {
+  if (name && !nightly.names.includes(name)) {
+    throw new OperatorError(`There is no job "${name}". Choose from: ${nightly.names.join(', ')}.`);
+  }
+  await catalog.refresh();
+  const names = name ? [name] : nightly.names;
+  for (const each of names) await nightly.runNow(each);
+  return `Ran ${names.join(', ')}.`;
+}
+
+export function taskRunner(services: Services): TaskRunner {
+  return async task => {
+    switch (task.kind) {
+      case 'nightly':
+        return runNightly(services, task.name);
+      case 'reports':
+        return listReports(services.db, task.limit);
+      case 'backup':
+        return `Saved ${figure(await backUp(services.db, task.file))} rows to ${task.file}.`;
+      case 'restore':
+        return `Restored ${figure(await restore(services, task.file, task.isReplacing))} rows.`;
+    }
+  };
+}

@@ -1,0 +1,71 @@
+import { execFile } from 'node:child_process';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { accountsApi, libraryApi } from '@twinpicks/core';
+import { expect, it } from 'vitest';
+import { bundlePath } from '../paths';
+import { ApiClient } from '../testing/api-client';
+import { cleanEnvironment } from '../testing/process';
+import { scratchProcess, scratchSettings, startProcess } from '../testing/scratch-process';
+
+const command = (settings, ...args) =>
+  new Promise(resolve => {
+    const env = { ...cleanEnvironment(), ...settings };
+    execFile(process.execPath, [bundlePath('main'), ...args], { env }, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, text: stdout + stderr }),
+    );
+  });
+const said = (code, text) => ({ code, text: expect.stringMatching(text) });
+
+it('lists its commands, and refuses an unknown one', async () => {
+  expect(await command({}, '--help')).toEqual(said(0, /nightly[^]+reports[^]+backup[^]+restore/));
+  expect((await command({}, 'serv')).code).toBe(1);
+});
+
+it('hands its work to the server that holds the embedded database', async () => {
+  const { server, settings } = await scratchProcess(null);
+  const user = await server.signUp('keeper');
+  const kept = await user.mark('movie:1', { rating: 9 });
+  expect(statSync(join(settings.DATA_DIR, 'control')).mode & 0o077).toBe(0);
+  expect(await command(settings, 'nightly', 'expiry')).toEqual(said(0, 'Ran expiry'));
+  expect(await command(settings, 'nightly', 'none')).toEqual(said(1, 'Choose from: expiry'));
+
+  const file = join(settings.DATA_DIR, 'backup.gz');
+  expect(await command(settings, 'backup', file)).toEqual(said(0, 'Saved'));
+  expect(await command(settings, 'backup', file)).toEqual(said(1, 'exists'));
+  expect(statSync(file).mode & 0o077).toBe(0);
+
+  await user.mark('movie:2');
+  const { version } = await user.call(libraryApi.changes, { query: {} });
+  const cutOff = join(settings.DATA_DIR, 'cut-off.gz');
+  writeFileSync(cutOff, readFileSync(file).subarray(0, -200));
+  expect(await command(settings, 'restore', file)).toEqual(said(1, '--replace'));
+  expect(await command(settings, 'restore', cutOff, '--replace')).toEqual(
+    said(1, 'cannot be read'),
+  );
+  expect(await user.allMarks()).toHaveLength(2);
+
+  expect(await command(settings, 'restore', file, '--replace')).toEqual(said(0, 'Restored'));
+  expect(await user.allMarks()).toEqual([kept]);
+  const afterRestore = await user.call(libraryApi.changes, { query: { since: version } });
+  expect(afterRestore.version).toBeLessThan(version);
+});
+
+it('moves an embedded database into another, which is PostgreSQL where there is one', async () => {
+  const { server, settings } = await scratchProcess(null);
+  const user = await server.signUp('mover', { services: ['A\t"b"\u2028\\n'] });
+  const mark = await user.mark('book:3', { rating: 4, isPrivate: true });
+  const profile = await user.call(accountsApi.me);
+  await server.stop();
+
+  const file = join(settings.DATA_DIR, 'backup.gz');
+  const target = await scratchSettings();
+  expect(await command(settings, 'backup', file)).toEqual(said(0, 'Saved'));
+  expect(await command(target, 'restore', file)).toEqual(said(0, 'Restored'));
+
+  const moved = new ApiClient((await startProcess(target)).origin, user.token);
+  expect(await moved.call(accountsApi.me)).toEqual(profile);
+  expect(await moved.allMarks()).toEqual([mark]);
+  await moved.mark('book:4');
+  expect(await moved.allMarks()).toHaveLength(2);
+});
