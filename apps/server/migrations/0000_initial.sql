@@ -26,6 +26,7 @@ CREATE TABLE "users" (
 	"member_until" timestamp (3) with time zone,
 	"is_sample" boolean DEFAULT false NOT NULL,
 	"library_version" bigint DEFAULT 0 NOT NULL,
+	"library_restored_version" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_appleSubject_unique" UNIQUE("apple_subject")
