@@ -5,7 +5,7 @@ import pg from 'pg';
 import type { Logger } from '../log';
 import { OperatorError } from '../operator-error';
 import { migrationsFolder } from '../paths';
-import type { Connection } from './database';
+import type { Connection, Database } from './database';
 
 const POOL_SIZE = 16;
 
@@ -25,12 +25,28 @@ async function migrateInTurn(pool: pg.Pool): Promise<void> {
   }
 }
 
+function databaseOn(pool: pg.Pool): Database {
+  const db: Database = drizzle({ client: pool, casing: 'snake_case' });
+  const byClient = new WeakMap<pg.PoolClient, Database>();
+  // Drizzle's own version never frees a connection whose BEGIN fails, so a restart drains the pool.
+  db.transaction = async (work, options) => {
+    const client = await pool.connect();
+    if (!byClient.has(client)) byClient.set(client, drizzle({ client, casing: 'snake_case' }));
+    return byClient
+      .get(client)!
+      .transaction(work, options)
+      .finally(() => client.release());
+  };
+  return db;
+}
+
 export async function openPostgres(connectionString: string, log: Logger): Promise<Connection> {
   const pool = new pg.Pool({
     connectionString,
     application_name: `${APPLICATION} ${randomUUID()}`,
     max: POOL_SIZE,
     connectionTimeoutMillis: 10_000,
+    keepAlive: true,
   });
   // Unheard, either event would end the process when PostgreSQL restarts.
   pool.on('error', err => log.warn({ err }, 'an idle database connection ended'));
@@ -38,7 +54,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   await migrateInTurn(pool);
   return {
     kind: 'postgres',
-    db: drizzle({ client: pool, casing: 'snake_case' }),
+    db: databaseOn(pool),
     executeSql: async (text, values) => [await pool.query(text, values)].flat().at(-1)!,
     close: () => pool.end(),
   };

@@ -32,6 +32,7 @@ const RETRIES = 3;
 /** Durable background work on pg-boss. A job can run twice, so its handler must allow for that. */
 export class JobQueue {
   private readonly boss: PgBoss;
+  private hasStarted = false;
   private readonly definitions = new Map<string, Definition>();
 
   constructor(
@@ -39,12 +40,12 @@ export class JobQueue {
     private readonly log: Logger,
   ) {
     this.boss = new PgBoss({
-      db: connection,
+      db: { executeSql: (text, values) => this.executeForBoss(text, values) },
       maintenanceIntervalSeconds: 30,
       archiveCompletedAfterSeconds: 3600,
       deleteAfterDays: 1,
     });
-    this.boss.on('error', err => log.error({ err }, 'job queue fault'));
+    this.boss.on('error', err => log.warn({ err }, 'job queue fault'));
   }
 
   /** Call before `start`. A job's data holds ids, never users' content. */
@@ -57,7 +58,7 @@ export class JobQueue {
   }
 
   async send(name: string, data: object = {}): Promise<void> {
-    await this.boss.send(name, data);
+    await this.boss.send(name, data, { db: this.connection });
     this.wake(name);
   }
 
@@ -70,6 +71,7 @@ export class JobQueue {
       );
     }
     for (const [name, definition] of this.definitions) await this.startWorkers(name, definition);
+    this.hasStarted = true;
   }
 
   async stop(): Promise<void> {
@@ -86,6 +88,18 @@ export class JobQueue {
       await this.boss.send(name, data);
     }
     await this.stop();
+  }
+
+  /**
+   * pg-boss does not await marking a job done, so a database fault there would end the process.
+   * Its background work takes a null result as nothing done, and the job is later handed out again.
+   */
+  private executeForBoss(text: string, values: unknown[]): ReturnType<Connection['executeSql']> {
+    return this.connection.executeSql(text, values).catch((err: unknown) => {
+      if (!this.hasStarted) throw err;
+      this.log.debug({ err }, 'the job queue could not reach the database');
+      return null as never;
+    });
   }
 
   private async createQueue(name: string): Promise<void> {
