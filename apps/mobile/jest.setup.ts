@@ -18,7 +18,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('@expo/vector-icons/Ionicons', () =>
+  Object.assign(() => null, { loadFont: async () => {} }),
+);
 
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');

@@ -39,7 +39,7 @@ export async function signIn(page: Page, client: ProcessUser): Promise<void> {
 }
 
 function collectErrors(context: BrowserContext, errors: string[]): void {
-  context.on('weberror', error => errors.push(error.error().stack ?? error.error().message));
+  context.on('weberror', error => errors.push(error.error().stack || String(error.error())));
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({

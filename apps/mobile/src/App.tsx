@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { loadIconFont } from '@/components';
 import { CrashGuard } from '@/components/feedback/CrashGuard';
 import { MAX_APP_WIDTH } from '@/constants';
 import { Providers } from '@/Providers';
@@ -18,7 +19,9 @@ export function App(): ReactElement {
     watchConnectivity();
     connectQueryClient();
     watchLibrary(refreshLibraryQueries);
-    void Promise.all([restoreSession(), receiveLinks()]).then(() => setIsReady(true));
+    void Promise.all([restoreSession(), receiveLinks(), loadIconFont()]).then(() =>
+      setIsReady(true),
+    );
   }, []);
   return (
     <View style={tw`flex-1 items-center bg-screen`}>

@@ -40,6 +40,7 @@ export function Tabs(): ReactElement {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
           ...TYPE.caption,
+          fontFamily: 'System',
           fontWeight: '500',
           marginHorizontal: -4,
           maxWidth: 80,

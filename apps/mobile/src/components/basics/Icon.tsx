@@ -10,6 +10,11 @@ interface Props {
   tone?: Tone;
 }
 
+/** Called at start. A browser would otherwise fetch it for the first icon, perhaps an offline notice's. */
+export function loadIconFont(): Promise<void> {
+  return Ionicons.loadFont().catch(() => undefined);
+}
+
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 24, tone = 'ink' }: Props): ReactElement {
   return <Ionicons name={name} size={size} color={PALETTE[tone]} aria-hidden />;

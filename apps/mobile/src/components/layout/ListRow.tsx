@@ -88,8 +88,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
     <Tappable
       role="switch"
       aria-checked={value}
-      aria-label={row.title}
-      accessibilityHint={row.subtitle}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
     >

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { Platform, RefreshControl, View } from 'react-native';
 import { PALETTE, SPACE } from '@/constants';
 import { useBottomClearance } from '@/hooks/useLayout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -69,7 +69,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactElement {
       // Otherwise a new first item, or a new sort order, lands out of sight above the old one.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       {...props.listProps}
     />
   );

@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_APP_WIDTH, MOTION_MS, SPACE } from '@/constants';
@@ -28,6 +28,8 @@ interface Props {
 }
 
 const TALL = ['90%'];
+// A browser scrolls even a hidden overflow to show the focused button while the sheet slides in.
+const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
 const TIMING = { duration: MOTION_MS.quick };
 
 /** Its content scrolls, and is mounted only while it is open. */
@@ -53,17 +55,18 @@ function OpenSheet({ onClose, title, isFlush, isTall, children }: Props): ReactE
       onRequestClose={onClose}
     >
       <GestureHandlerRootView
-        style={[tw`w-full flex-1 self-center overflow-hidden`, { maxWidth: MAX_APP_WIDTH }]}
+        style={[tw`w-full flex-1 self-center`, CLIPPED, { maxWidth: MAX_APP_WIDTH }]}
       >
         <BottomSheet
           ref={sheet}
+          containerStyle={CLIPPED}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           snapPoints={isTall ? TALL : undefined}
           enableDynamicSizing={!isTall}
           enablePanDownToClose
-          enableContentPanningGesture={process.env.EXPO_OS !== 'web'}
+          enableContentPanningGesture={Platform.OS !== 'web'}
           keyboardBlurBehavior="restore"
           topInset={top + SPACE.lg}
           animationConfigs={TIMING}
@@ -106,7 +109,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      style={[props.style, { top: -200 }]}
     />
   );
 }

@@ -77,6 +77,8 @@ const ENCHANTED: Some<PosterPalette> = [
 const BRIGHT: Some<PosterPalette> = [
   of('#7CCDF0', '#55B5E3', '#FFF7E0', '#EE4B3B', '#0E2747'),
   of('#B5DB6B', '#93C44E', '#1D6B54', '#FFF7E0', '#12301F'),
+  of('#1C3F94', '#2E58B8', '#FF8FA3', '#FFE27A'),
+  of('#C7362F', '#E05545', '#FFD86B', '#FFF7E0'),
   of('#FFD86B', '#FFBE47', '#E8487F', '#2B55B8', '#33194D'),
 ];
 const EARTHEN: Some<PosterPalette> = [

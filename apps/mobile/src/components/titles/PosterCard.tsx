@@ -26,27 +26,30 @@ export interface CardContent {
 export function PosterCard(props: CardContent & { width: number }): ReactElement {
   const { title, width, rating, caption, corner, footer } = props;
   const openTitle = useOpenTitle();
-  const label = [nameAndYear(title), rating != null && `rated ${formatRating(rating)}`, caption];
+  const open = (): void => (props.onPress ? props.onPress() : openTitle(title));
+  const label = [nameAndYear(title), caption, rating != null && `rated ${formatRating(rating)}`];
   return (
     <View style={[tw`overflow-hidden rounded-card bg-card`, { width }]}>
-      <Tappable
-        aria-label={props.accessibilityLabel ?? label.filter(Boolean).join(', ')}
-        onPress={() => (props.onPress ? props.onPress() : openTitle(title))}
-      >
+      {/* The picture only repeats the button under it, so keyboards and screen readers pass it by. */}
+      <Tappable aria-hidden accessible={false} tabIndex={-1} onPress={open}>
         <Poster title={title} width={width} radius={0} />
         {rating != null && (
           <View style={tw`absolute right-2 top-2 rounded-badge bg-scrim`}>
             <RatingBadge rating={rating} />
           </View>
         )}
-        <View style={tw`gap-0.5 p-sm`}>
-          <AppText variant="small" isBold numberOfLines={1}>
-            {title.name}
-          </AppText>
-          <AppText variant="caption" tone="soft" numberOfLines={1} style={tw`min-h-4`}>
-            {[title.year, caption].filter(Boolean).join(' · ')}
-          </AppText>
-        </View>
+      </Tappable>
+      <Tappable
+        aria-label={props.accessibilityLabel ?? label.filter(Boolean).join(', ')}
+        onPress={open}
+        style={tw`gap-0.5 p-sm`}
+      >
+        <AppText variant="small" isBold numberOfLines={1}>
+          {title.name}
+        </AppText>
+        <AppText variant="caption" tone="soft" numberOfLines={1} style={tw`min-h-4`}>
+          {[title.year, caption].filter(Boolean).join(' · ')}
+        </AppText>
       </Tappable>
       {corner ? <View style={tw`absolute left-2 top-2`}>{corner}</View> : null}
       {footer ? <View style={tw`px-sm pb-sm`}>{footer}</View> : null}

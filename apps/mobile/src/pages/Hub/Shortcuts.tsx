@@ -5,9 +5,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { tw } from '@/styles';
 
 const TILES = [
-  { page: 'Swipe', icon: 'layers', detail: 'Mark titles', isMain: true },
-  { page: 'Rank', icon: 'podium', detail: 'Head to head', isMain: false },
-  { page: 'Recs', icon: 'sparkles', detail: 'Five picks', isMain: false },
+  { page: 'Swipe', icon: 'layers', isMain: true },
+  { page: 'Rank', icon: 'podium', isMain: false },
+  { page: 'Recs', icon: 'sparkles', isMain: false },
 ] as const;
 
 export function Shortcuts(): ReactElement {
@@ -15,20 +15,15 @@ export function Shortcuts(): ReactElement {
   return (
     <View style={tw`gap-sm`}>
       <View style={tw`flex-row gap-sm`}>
-        {TILES.map(({ page, icon, detail, isMain }) => (
+        {TILES.map(({ page, icon, isMain }) => (
           <Tappable
             key={page}
-            aria-label={page}
-            accessibilityHint={detail}
             onPress={() => navigation.navigate(page)}
             style={tw.style('flex-1 rounded-panel p-3', isMain ? 'bg-accent' : 'bg-card')}
           >
             <Icon name={icon} />
             <AppText variant="section" style={tw`mt-3`}>
               {page}
-            </AppText>
-            <AppText variant="caption" tone={isMain ? 'ink' : 'soft'}>
-              {detail}
             </AppText>
           </Tappable>
         ))}

@@ -25,12 +25,16 @@ export function SettingsPage(): ReactElement {
           leading={<Avatar name={username} size={56} />}
           title={username}
           subtitle={user.email ?? 'Signed in with Apple'}
-          accessibilityLabel={`Username, ${username}`}
-          hasChevron
-          onPress={() => setSheet('username')}
         />
       </Panel>
       <Panel isFlush>
+        <ListRow
+          icon="at"
+          title="Username"
+          subtitle={username}
+          hasChevron
+          onPress={() => setSheet('username')}
+        />
         <ListRow
           icon="globe-outline"
           title="Region"

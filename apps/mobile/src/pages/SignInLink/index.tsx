@@ -58,7 +58,7 @@ export function SignInLinkPage({ token }: { token: string }): ReactElement {
       <EmptyState
         icon="mail-open-outline"
         title="One tap to go"
-        message={switching || 'Go on only if you asked for this link. It works once.'}
+        message={switching || 'Go on only if you asked for this link.'}
       />
       <RetryBanner error={verify.error} onRetry={signIn} />
     </Screen>
