@@ -1,33 +1,46 @@
-import { MEDIA_TYPES, type MediaType } from '@twinpicks/core';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import type { MediaType } from '@twinpicks/core';
+import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
+import omit from 'lodash/omit.js';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
 import type { CatalogTitle } from './catalog-title';
-import { titles } from './tables';
+import { Mirror } from './mirror';
+import { forEachPaced, sortPaced } from './pace';
+import { TitleSearch } from './search/title-search';
+import { titleAliases, titles } from './tables';
+
+const NO_TITLES: readonly CatalogTitle[] = [];
+const TITLE_COLUMNS = omit(getTableColumns(titles), 'revision');
+
+const bestKnownFirst = (a: CatalogTitle, b: CatalogTitle): number =>
+  b.popularity - a.popularity || (a.id < b.id ? -1 : 1);
 
 /** The public titles, held in memory. Users' own titles stay in the database. */
 export class Catalog {
-  private byId = new Map<string, CatalogTitle>();
-  private byType = new Map<MediaType, CatalogTitle[]>();
+  readonly search = new TitleSearch(mediaType => this.ofType(mediaType));
+  /** For loaders. */
+  readonly mirror: Mirror;
+  private readonly byType = new Map<MediaType, CatalogTitle[]>();
+  private listing: Promise<void> = Promise.resolve();
 
-  constructor(private readonly db: Database) {}
+  constructor(private readonly db: Database) {
+    this.mirror = new Mirror(db);
+  }
 
   /** Picks up what was stored since the last call. */
   async refresh(): Promise<void> {
-    const all = await this.db.select().from(titles).where(isNull(titles.ownerId));
-    all.sort((a, b) => b.popularity - a.popularity || (a.id < b.id ? -1 : 1));
-    this.byId = new Map(all.map(title => [title.id, title]));
-    this.byType = new Map(MEDIA_TYPES.map(type => [type, all.filter(t => t.mediaType === type)]));
+    await this.mirror.catchUp();
+    await (this.listing = this.listing.then(() => this.listChangedTypes()));
   }
 
   /** A public title, by its id or an alias. */
   get(id: string): CatalogTitle | undefined {
-    return this.byId.get(id);
+    return this.mirror.get(id);
   }
 
   /** Most popular first. The array is replaced when its titles change, so indexes can key on it. */
   ofType(mediaType: MediaType): readonly CatalogTitle[] {
-    return this.byType.get(mediaType) ?? [];
+    return this.byType.get(mediaType) ?? NO_TITLES;
   }
 
   /** The titles that this user may see, their own included, keyed by the id that was asked for. */
@@ -44,12 +57,19 @@ export class Catalog {
       else missing.push(id);
     }
     if (!missing.length) return found;
-    const visible = or(isNull(titles.ownerId), eq(titles.ownerId, viewerId));
+    // Besides the user's own, these may be titles or aliases that are not picked up yet.
     const rows = await db
-      .select()
-      .from(titles)
-      .where(and(inArray(titles.id, missing), visible));
-    for (const title of rows) found.set(title.id, title);
+      .select({ askedId: sql<string>`asked.id`, title: TITLE_COLUMNS })
+      .from(sql`unnest(${sql.param(missing)}::text[]) as asked(id)`)
+      .leftJoin(titleAliases, eq(titleAliases.alias, sql`asked.id`))
+      .innerJoin(
+        titles,
+        and(
+          eq(titles.id, sql`coalesce(${titleAliases.titleId}, asked.id)`),
+          or(isNull(titles.ownerId), eq(titles.ownerId, viewerId)),
+        ),
+      );
+    for (const { askedId, title } of rows) found.set(askedId, this.get(title.id) ?? title);
     return found;
   }
 
@@ -58,5 +78,16 @@ export class Catalog {
     const title = (await this.find([id], viewerId, db)).get(id);
     if (!title) throw notFound('That title');
     return title;
+  }
+
+  private async listChangedTypes(): Promise<void> {
+    for (const mediaType of [...this.mirror.changedTypes]) {
+      this.mirror.changedTypes.delete(mediaType);
+      const list: CatalogTitle[] = [];
+      await forEachPaced(this.mirror.titles, title => {
+        if (title.mediaType === mediaType) list.push(title);
+      });
+      this.byType.set(mediaType, await sortPaced(list, bestKnownFirst));
+    }
   }
 }

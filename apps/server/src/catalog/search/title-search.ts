@@ -1,13 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MEDIA_TYPES, type MediaType } from '@twinpicks/core';
-import type { Library } from '../../library/libraries';
-import type { Catalog } from '../catalog';
 import type { CatalogTitle } from '../catalog-title';
 import { findTitles } from './find-titles';
 import { buildWordIndex, type WordIndex } from './word-index';
 
 /** A search waits this long for the index of new titles, and then uses the one before. */
 const WAIT_FOR_NEW_INDEX_MS = 200;
+
+/** Never changed once made. */
+interface Library {
+  entries: ReadonlyMap<string, { title: CatalogTitle }>;
+}
 
 interface Indexing {
   titles: readonly CatalogTitle[];
@@ -20,7 +23,7 @@ export class TitleSearch {
   private readonly indexings = new Map<MediaType, Indexing>();
   private readonly ownIndexes = new WeakMap<Library, Promise<WordIndex>>();
 
-  constructor(private readonly catalog: Pick<Catalog, 'ofType'>) {}
+  constructor(private readonly titlesOf: (mediaType: MediaType) => readonly CatalogTitle[]) {}
 
   /** Builds the indexes ahead of the first search. */
   async prepare(): Promise<void> {
@@ -37,7 +40,7 @@ export class TitleSearch {
   }
 
   private indexing(mediaType: MediaType): Indexing {
-    const titles = this.catalog.ofType(mediaType);
+    const titles = this.titlesOf(mediaType);
     const before = this.indexings.get(mediaType);
     if (before?.titles === titles) return before;
     const built = buildWordIndex(titles);

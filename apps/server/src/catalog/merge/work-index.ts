@@ -1,0 +1,48 @@
+import { HashIndex } from '../hash-index';
+import { idScope, type Work } from './same-work';
+
+/** Past this, a key such as "poems" says little, and the other keys find the work. */
+const MOST_CANDIDATES_FOR_KEY = 100;
+
+function keysOf({ title, names, people }: Work): Set<string> {
+  const { mediaType, externalIds, year } = title;
+  return new Set([
+    ...Object.entries(externalIds).map(([source, id]) => `${idScope(source, title)}=${id}`),
+    ...names.flatMap(({ whole, parts }) => [
+      `${mediaType}:${whole}`,
+      ...[whole, ...parts].map(name => `${mediaType}:${name}:${year}`),
+    ]),
+    ...people
+      .slice(0, 2)
+      .flatMap(person => [
+        `${mediaType}/${person.join('')}/${year}`,
+        `${mediaType}/${person.join('')}/${names[0]!.whole}`,
+      ]),
+  ]);
+}
+
+/** Finds the titles that share an outside id, a name, or a creator and a year with a work. */
+export class WorkIndex {
+  private readonly ids: string[] = [];
+  private readonly places = new HashIndex();
+
+  /** A title that has changed is simply added again. */
+  add(work: Work): void {
+    for (const key of keysOf(work)) this.places.add(key, this.ids.length);
+    this.ids.push(work.title.id);
+  }
+
+  candidates(work: Work): Set<string> {
+    const found = new Set<string>();
+    for (const key of keysOf(work)) {
+      const places = this.places.get(key).slice(0, MOST_CANDIDATES_FOR_KEY);
+      for (const place of places) found.add(this.ids[place]!);
+    }
+    return found;
+  }
+
+  countNamesakes({ title, names }: Work): number {
+    const places = this.places.get(`${title.mediaType}:${names[0]!.whole}`);
+    return new Set(places.map(place => this.ids[place])).size;
+  }
+}
