@@ -49,6 +49,23 @@ CREATE TABLE "offers" (
 	CONSTRAINT "offers_load_id_title_id_region_service_key_type_pk" PRIMARY KEY("load_id","title_id","region","service_key","type")
 );
 --> statement-breakpoint
+CREATE TABLE "catalog_loads" (
+	"fingerprint" text PRIMARY KEY NOT NULL,
+	"is_first" boolean NOT NULL,
+	"is_finished" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "catalog_state" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "title_aliases" (
+	"alias" text PRIMARY KEY NOT NULL,
+	"title_id" text NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "titles" (
 	"id" text PRIMARY KEY NOT NULL,
 	"media_type" text NOT NULL,
@@ -64,7 +81,8 @@ CREATE TABLE "titles" (
 	"pages" integer,
 	"popularity" double precision NOT NULL,
 	"average_rating" double precision,
-	"owner_id" uuid
+	"owner_id" uuid,
+	"revision" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -201,7 +219,9 @@ CREATE INDEX "sign_in_links_email" ON "sign_in_links" USING btree ("email");--> 
 CREATE UNIQUE INDEX "users_username" ON "users" USING btree (lower("username") text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "users_push_token" ON "users" USING btree ("push_token") WHERE "users"."push_token" is not null;--> statement-breakpoint
 CREATE INDEX "offers_streams" ON "offers" USING btree ("service_key","region","load_id") WHERE "offers"."type" = 'stream';--> statement-breakpoint
+CREATE INDEX "title_aliases_revision" ON "title_aliases" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "titles_owner" ON "titles" USING btree ("owner_id") WHERE "titles"."owner_id" is not null;--> statement-breakpoint
+CREATE INDEX "titles_revision" ON "titles" USING btree ("revision") WHERE "titles"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_user_b" ON "friendships" USING btree ("user_b");--> statement-breakpoint
 CREATE INDEX "marks_changes" ON "marks" USING btree ("user_id","version","title_id");--> statement-breakpoint
