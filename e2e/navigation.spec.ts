@@ -9,7 +9,6 @@ test("tabs and pages have addresses, and the browser's back and reload keep to t
   await expect(page).toHaveURL('/app/search');
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Search', exact: true })).toBeVisible();
-  await checkScreen(page, 'search-empty');
 
   await page.getByRole('tab', { name: 'Hub' }).click();
   await page.goBack();
@@ -51,4 +50,26 @@ test("the Hub's media type holds on every tab and over a reload", async ({ page,
   await page.getByRole('button', { name: 'Search books' }).click();
   await expect(page.getByRole('searchbox', { name: 'Search books' })).toBeFocused();
   await expect(page).toHaveURL('/app/search');
+});
+
+test('a covered list loads no further pages, and keeps its place', async ({ page, user }) => {
+  const pagesAsked = [];
+  page.on(
+    'request',
+    request => request.url().includes('cursor=') && pagesAsked.push(request.url()),
+  );
+  await page.goto('/app');
+  const card = page.getByRole('button', { name: /^Add .* to watchlist$/ }).nth(3);
+  await card.scrollIntoViewIfNeeded();
+  const place = await card.boundingBox();
+
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page.getByRole('button', { name: `Username ${user.username}` })).toBeVisible();
+  await checkScreen(page, 'settings');
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await checkScreen(page, 'search-empty');
+  await page.goBack();
+  await expect.poll(() => card.boundingBox()).toEqual(place);
+  expect(pagesAsked).toEqual([]);
 });

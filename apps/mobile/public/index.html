@@ -25,6 +25,12 @@
       #root {
         display: flex;
       }
+      /* The navigator hides a covered screen with `display: none`. A recycling list in it would
+         then measure its rows as empty, and load and draw every one of them. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -28,8 +28,10 @@ interface Props {
 }
 
 const TALL = ['90%'];
+const IS_WEB = Platform.OS === 'web';
 // A browser scrolls even a hidden overflow to show the focused button while the sheet slides in.
-const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
+// So there the frame clips, and `detached` turns off the library's own hidden overflow.
+const CLIPPED = { overflow: IS_WEB ? 'clip' : 'hidden' } as ViewStyle;
 const TIMING = { duration: MOTION_MS.quick };
 
 /** Its content scrolls, and is mounted only while it is open. */
@@ -59,14 +61,15 @@ function OpenSheet({ onClose, title, isFlush, isTall, children }: Props): ReactE
       >
         <BottomSheet
           ref={sheet}
-          containerStyle={CLIPPED}
+          detached={IS_WEB}
+          enableOverDrag={!IS_WEB}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           snapPoints={isTall ? TALL : undefined}
           enableDynamicSizing={!isTall}
           enablePanDownToClose
-          enableContentPanningGesture={Platform.OS !== 'web'}
+          enableContentPanningGesture={!IS_WEB}
           keyboardBlurBehavior="restore"
           topInset={top + SPACE.lg}
           animationConfigs={TIMING}
