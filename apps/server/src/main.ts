@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
-import { Command, InvalidArgumentError } from 'commander';
+import { Argument, Command, InvalidArgumentError } from 'commander';
+import { LOAD_FORMATS, type LoadRequest } from './catalog';
 import { runTask } from './cli/run-task';
 import { serve } from './cli/serve';
 import { readConfig, SETTING_NAMES } from './config';
@@ -25,6 +26,20 @@ program
   .command('demo')
   .description('serve with sample accounts, from a data folder of its own')
   .action(() => runDemo());
+
+program
+  .command('load')
+  .description('merge a downloaded dump into the catalogue')
+  .addArgument(new Argument('<format>').choices(LOAD_FORMATS))
+  .argument('<paths...>', 'its files or folders')
+  .option(
+    '--max-titles <count>',
+    'take only the best known of Wikidata or Open Library',
+    wholeNumber,
+  )
+  .action((format: LoadRequest['format'], paths: string[], { maxTitles }: { maxTitles?: number }) =>
+    runTask({ kind: 'load', format, paths: paths.map(path => resolve(path)), maxTitles }),
+  );
 
 program
   .command('nightly [job]')

@@ -6,8 +6,9 @@ import { basename, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
 import { hashSecret, newToken } from '../accounts/secrets';
+import type { LoadProgress } from '../catalog';
 import { OperatorError } from '../operator-error';
-import type { OperatorTask, Progress, TaskRunner } from './operator-tasks';
+import type { OperatorTask, TaskRunner } from './operator-tasks';
 
 // The embedded database takes one process, so a command hands its task to the server that holds
 // it. The socket and its secret lie in a folder that only the server's own user can enter.
@@ -19,7 +20,7 @@ interface Address {
   secret: string;
 }
 
-type Message = { progress: Progress } | { output: string } | { fault: string };
+type Message = { progress: LoadProgress } | { output: string } | { fault: string };
 
 const controlFolder = (dataDir: string): string => join(dataDir, 'control');
 const addressFile = (dataDir: string): string => join(controlFolder(dataDir), 'address.json');

@@ -1,29 +1,29 @@
 import { backUp } from '../backup/back-up';
 import { restore } from '../backup/restore';
+import { loadCatalog, type LoadCounts, type LoadProgress, type LoadRequest } from '../catalog';
 import { OperatorError } from '../operator-error';
 import { listReports } from '../reports/list-reports';
 import type { Services } from '../services';
 
 /** Plain data, since it may cross to the server that holds the database. Paths are absolute. */
 export type OperatorTask =
+  | ({ kind: 'load' } & LoadRequest)
   | { kind: 'nightly'; name?: string }
   | { kind: 'reports'; limit: number }
   | { kind: 'backup'; file: string }
   | { kind: 'restore'; file: string; isReplacing: boolean };
 
-export interface Progress {
-  phase: string;
-  done: number;
-  total: number;
-}
-
 /** Resolves to what the operator should read. */
 export type TaskRunner = (
   task: OperatorTask,
-  onProgress: (progress: Progress) => void,
+  onProgress: (progress: LoadProgress) => void,
 ) => Promise<string>;
 
 const figure = (count: number): string => count.toLocaleString('en');
+
+const describeLoad = ({ read, added, merged, skipped, bad }: LoadCounts): string =>
+  `Read ${figure(read)} titles: ${figure(added)} added, ${figure(merged)} merged. ` +
+  `Left out ${figure(skipped)} other records and ${figure(bad)} bad lines.`;
 
 async function runNightly({ nightly, catalog }: Services, name?: string): Promise<string> {
   if (name && !nightly.names.includes(name)) {
@@ -36,8 +36,10 @@ async function runNightly({ nightly, catalog }: Services, name?: string): Promis
 }
 
 export function taskRunner(services: Services): TaskRunner {
-  return async task => {
+  return async (task, onProgress) => {
     switch (task.kind) {
+      case 'load':
+        return describeLoad(await loadCatalog(services, task, onProgress));
       case 'nightly':
         return runNightly(services, task.name);
       case 'reports':

@@ -1,11 +1,11 @@
 import { execFile } from 'node:child_process';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { accountsApi, libraryApi } from '@twinpicks/core';
+import { accountsApi, catalogApi, friendsApi, libraryApi } from '@twinpicks/core';
 import { expect, it } from 'vitest';
 import { bundlePath } from '../paths';
 import { ApiClient } from '../testing/api-client';
-import { cleanEnvironment } from '../testing/process';
+import { cleanEnvironment, until } from '../testing/process';
 import { scratchProcess, scratchSettings, startProcess } from '../testing/scratch-process';
 
 const command = (settings, ...args) =>
@@ -18,7 +18,9 @@ const command = (settings, ...args) =>
 const said = (code, text) => ({ code, text: expect.stringMatching(text) });
 
 it('lists its commands, and refuses an unknown one', async () => {
-  expect(await command({}, '--help')).toEqual(said(0, /nightly[^]+reports[^]+backup[^]+restore/));
+  expect(await command({}, '--help')).toEqual(
+    said(0, /load[^]+nightly[^]+reports[^]+backup[^]+restore/),
+  );
   expect((await command({}, 'serv')).code).toBe(1);
 });
 
@@ -49,6 +51,38 @@ it('hands its work to the server that holds the embedded database', async () => 
   expect(await user.allMarks()).toEqual([kept]);
   const afterRestore = await user.call(libraryApi.changes, { query: { since: version } });
   expect(afterRestore.version).toBeLessThan(version);
+});
+
+it('loads titles that a running server then finds', async () => {
+  const { server, settings } = await scratchProcess();
+  const user = await server.signUp('finder');
+  const file = join(settings.DATA_DIR, 'more.jsonl');
+  writeFileSync(
+    file,
+    '{"id":"movie:new","mediaType":"movie","name":"Quince Harbour"}\nnot a title\n',
+  );
+  expect(await command(settings, 'load', 'jsonl', file)).toEqual(said(0, /1 added.* 1 bad/));
+  expect(await command(settings, 'load', 'jsonl', `${file}.none`)).toEqual(
+    said(1, 'more.jsonl.none'),
+  );
+  const found = await until('the new title', async () => {
+    const { items } = await user.call(catalogApi.search, { query: { q: 'quince' } });
+    return items[0];
+  });
+  expect(found.id).toBe('movie:new');
+});
+
+it('prints reports with their control characters spelled out', async () => {
+  const { server, settings } = await scratchProcess();
+  const [reporter] = [await server.signUp('reporter'), await server.signUp('reported')];
+  expect(await command(settings, 'reports')).toEqual(said(0, 'No reports'));
+  await reporter.call(friendsApi.report, {
+    params: { username: 'reported' },
+    body: { reason: 'spam', details: 'Buy\u009b2J now' },
+  });
+  const { text } = await command(settings, 'reports');
+  expect(text).toContain('reporter reported reported: spam');
+  expect(text).toContain('"Buy\\u{9b}2J now"');
 });
 
 it('moves an embedded database into another, which is PostgreSQL where there is one', async () => {
