@@ -85,6 +85,41 @@ CREATE TABLE "titles" (
 	"revision" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "circle_members" (
+	"user_id" uuid NOT NULL,
+	"circle_id" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "circle_members_user_id_circle_id_pk" PRIMARY KEY("user_id","circle_id")
+);
+--> statement-breakpoint
+CREATE TABLE "circle_titles" (
+	"circle_id" text NOT NULL,
+	"media_type" text NOT NULL,
+	"position" integer NOT NULL,
+	"title_id" text NOT NULL,
+	"avg_rating" double precision NOT NULL,
+	"rating_count" integer NOT NULL,
+	CONSTRAINT "circle_titles_circle_id_media_type_position_pk" PRIMARY KEY("circle_id","media_type","position")
+);
+--> statement-breakpoint
+CREATE TABLE "community_stats" (
+	"week" date NOT NULL,
+	"title_id" text NOT NULL,
+	"media_type" text NOT NULL,
+	"avg_rating" double precision NOT NULL,
+	"rating_count" integer NOT NULL,
+	"rating_std_dev" double precision NOT NULL,
+	"rank" integer NOT NULL,
+	"delta_rank" integer NOT NULL,
+	CONSTRAINT "community_stats_week_title_id_pk" PRIMARY KEY("week","title_id")
+);
+--> statement-breakpoint
+CREATE TABLE "community_weeks" (
+	"week" date PRIMARY KEY NOT NULL,
+	"computed_at" timestamp (3) with time zone NOT NULL,
+	"has_samples" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -200,6 +235,7 @@ CREATE TABLE "reports" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "titles" ADD CONSTRAINT "titles_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_members" ADD CONSTRAINT "circle_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_user_a_users_id_fk" FOREIGN KEY ("user_a") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -222,6 +258,10 @@ CREATE INDEX "offers_streams" ON "offers" USING btree ("service_key","region","l
 CREATE INDEX "title_aliases_revision" ON "title_aliases" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "titles_owner" ON "titles" USING btree ("owner_id") WHERE "titles"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "titles_revision" ON "titles" USING btree ("revision") WHERE "titles"."owner_id" is null;--> statement-breakpoint
+CREATE INDEX "circle_members_newest" ON "circle_members" USING btree ("circle_id","joined_at");--> statement-breakpoint
+CREATE INDEX "community_by_average" ON "community_stats" USING btree ("week","media_type","avg_rating");--> statement-breakpoint
+CREATE INDEX "community_by_rise" ON "community_stats" USING btree ("week","media_type","delta_rank");--> statement-breakpoint
+CREATE INDEX "community_by_spread" ON "community_stats" USING btree ("week","media_type","rating_std_dev");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_user_b" ON "friendships" USING btree ("user_b");--> statement-breakpoint
 CREATE INDEX "marks_changes" ON "marks" USING btree ("user_id","version","title_id");--> statement-breakpoint
