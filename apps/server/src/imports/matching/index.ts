@@ -1,2 +1,3 @@
-export type { Match, MatchQuery, OutsideIds } from './match';
+export { DOUBT } from './match';
+export type { Hints, Match, MatchQuery, OutsideIds, Reading, ReadingMatch } from './match';
 export { type Matcher, openMatcher } from './matcher';

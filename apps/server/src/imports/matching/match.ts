@@ -33,3 +33,37 @@ export interface Match {
   /** A sentence that says why it asks or found nothing. Null when matched. */
   reason: string | null;
 }
+
+/** One way to read a line of text. The catalogue chooses among a line's readings. */
+export interface Reading {
+  query: MatchQuery;
+  /** How far-fetched the reading is, on the scale of `DOUBT`. */
+  doubt: number;
+  /** The words taken for creators may be anything, so the reading holds only where they agree. */
+  isCreatorGuessed?: boolean;
+}
+
+/** What the heading above a line suggests. It chooses among namesakes and rules nothing out. */
+export interface Hints {
+  year?: number;
+  creator?: string;
+  isTypeNamed?: boolean;
+}
+
+export interface ReadingMatch<Kind extends Reading> {
+  match: Match;
+  /** The reading behind the best candidate. Null when unmatched. */
+  reading: Kind | null;
+  /** The best candidate is a well-known title, named exactly. */
+  isWellKnown: boolean;
+}
+
+/** A candidate's doubts about name, year and creator add up, and agreement takes some away. */
+export const DOUBT = {
+  /** The most with which a title is matched without a question. */
+  sure: 3,
+  /** What a single finding adds when it should lead to a question. */
+  ask: 3.5,
+  /** The most with which a title is offered at all. */
+  offer: 7,
+} as const;

@@ -1,24 +1,208 @@
-import type { Matcher, MatchQuery } from '../matching';
-import type { PastedLine, PasteOptions } from './pasted-line';
+import { inProgressState } from '@twinpicks/core';
+import type { Matcher } from '../matching';
+import {
+  frontMatterLength,
+  headingSigns,
+  type HeadingSigns,
+  headingYears,
+  isRule,
+  isSentence,
+  MAX_READ_LENGTH,
+} from './layout';
+import { type PlainLine, toPlainLine } from './markup';
+import { type Facts, mergeFacts } from './notes';
+import { Outline } from './outline';
+import type { IgnoredLine, PastedLine, PasteOptions, TitleLine } from './pasted-line';
+import { type RatingHabits, ratingHabitsOf } from './ratings';
+import { type LineSetting, readingsOf } from './readings';
+import { type Piece, severalTitles } from './several-titles';
+import { Table } from './table';
+import { isHeadingWording, labelIn } from './vocabulary';
+
+type Result = Omit<IgnoredLine, 'line' | 'source'> | Omit<TitleLine, 'line' | 'source'>;
+
+/** Room for two hundred titles on a line. */
+const MAX_LINE_LENGTH = 6000;
+const HEADING = 'A heading.';
+
+const ignored = (reason: string): Result => ({ kind: 'ignored', reason });
+
+/** Reads the lines of one paste in order, since headings and table headers govern those below. */
+class PasteReader {
+  private readonly outline: Outline;
+  private readonly habits: RatingHabits;
+  private readonly years: Set<string>;
+  private table: Table | null = null;
+
+  constructor(
+    text: string,
+    private readonly lines: string[],
+    private readonly matcher: Matcher,
+    { mediaType }: PasteOptions,
+  ) {
+    this.outline = new Outline(mediaType);
+    this.habits = ratingHabitsOf(text);
+    this.years = headingYears(lines);
+  }
+
+  *read(at: number): Generator<Result> {
+    const source = this.lines[at]!;
+    if (isRule(source) || source.startsWith('```')) return yield ignored('A divider.');
+    if (source.length > MAX_LINE_LENGTH) return yield this.tooLong(source);
+    const headed = source.length <= MAX_READ_LENGTH && Table.headedAt(this.lines, at);
+    if (headed) {
+      this.table = headed;
+      return yield ignored('A table’s header.');
+    }
+    if (this.table?.holds(source)) return yield* this.readRow(this.table, source);
+    this.table = null;
+    const parts = source.split(/<br ?\/?>|<\/li>/i).filter(part => part.trim());
+    if (!parts.length) yield ignored('No title on this line.');
+    for (const part of parts) yield* this.readText(part, this.lines[at + 1] ?? '');
+  }
+
+  private tooLong(source: string): Result {
+    const reason = 'This line is too long to read. Put each title on a line of its own.';
+    return {
+      kind: 'title',
+      match: { status: 'unmatched', title: null, candidates: [], reason },
+      query: {
+        names: [source.slice(0, MAX_READ_LENGTH)],
+        mediaType: this.outline.mediaType,
+        isTypeCertain: false,
+        origin: 'typed',
+      },
+      state: null,
+      rating: null,
+    };
+  }
+
+  private *readRow(table: Table, source: string): Generator<Result> {
+    const { title, facts, creators } = table.read(source, this.habits);
+    const plain = toPlainLine(title);
+    const { ids } = toPlainLine(source);
+    const setting = { ...this.settingOf(mergeFacts([facts, plain.facts])), ids, creators };
+    const piece = this.lookUp(plain.text, setting);
+    yield piece ? this.resultOf(piece) : ignored('No title in this row.');
+  }
+
+  private *readText(source: string, next: string): Generator<Result> {
+    const plain = toPlainLine(source);
+    if (!plain.ids && !/[\p{L}\p{N}]/u.test(plain.text)) {
+      return yield ignored(
+        plain.hasLink ? 'A link that names no title.' : 'No title on this line.',
+      );
+    }
+    const setting = { ...this.settingOf(plain.facts), ids: plain.ids };
+    const whole = this.lookUp(plain.text, setting);
+    if (!whole) return yield ignored('No title on this line.');
+
+    if (plain.text.length <= MAX_READ_LENGTH && !plain.ids) {
+      const signs = headingSigns(
+        source.slice(0, MAX_READ_LENGTH),
+        plain,
+        next.slice(0, MAX_READ_LENGTH),
+        this.years,
+      );
+      const heading = this.readHeading(signs, plain, whole);
+      if (heading) return yield heading;
+    }
+    yield* this.readTitles(plain.text, setting, whole);
+  }
+
+  /** Null for a line that is no heading. Where a heading could be a title, the catalogue decides. */
+  private readHeading(signs: HeadingSigns, plain: PlainLine, whole: Piece): Result | null {
+    const { isMarked, isWorded, isAboveList, text } = signs;
+    const { status } = whole.match;
+    const facts = (whole.reading ?? whole.fallback).facts;
+    const hasNotes =
+      facts.rating != null || (facts.year !== undefined && !isWorded) || plain.facts.state;
+    if (hasNotes && (status !== 'unmatched' || !isMarked)) return null;
+
+    const label = labelIn(text);
+    const isLabel = Boolean(label.state ?? label.mediaType);
+    const isTitle = whole.isWellKnown && !whole.reading?.hasRemark && whole.reading?.doubt === 0;
+    const isBareYear = /^\d{4}$/.test(text);
+    if (isMarked && isTitle && !isWorded && !isBareYear) {
+      const reason = 'This line looks like a heading, but it is also a title.';
+      return this.resultOf({
+        ...whole,
+        match: { ...whole.match, status: 'ambiguous', title: null, reason },
+      });
+    }
+    const isHeading =
+      isMarked ||
+      (isWorded &&
+        (plain.isItem ? isLabel && isAboveList : isBareYear || isAboveList || !isTitle)) ||
+      (!plain.isItem && (isBareYear || isAboveList) && status !== 'matched' && !isTitle);
+    if (!isHeading) return null;
+    this.outline.open(text, signs.level);
+    return ignored(HEADING);
+  }
+
+  private *readTitles(text: string, setting: LineSetting, whole: Piece): Generator<Result> {
+    const isSettled = whole.match.status === 'matched' && !whole.reading?.hasRemark;
+    if (isSettled && text.length <= MAX_READ_LENGTH) return yield this.resultOf(whole);
+
+    // A heading may share its line with its titles: "To watch: Heat, Fargo".
+    const [, label, rest] = /^([^:]{1,40}): (.+)$/.exec(text) ?? [];
+    if (label && rest && isHeadingWording(label)) {
+      const facts = mergeFacts([setting.facts, labelIn(label)]);
+      const labelled = this.lookUp(rest, { ...setting, facts });
+      const isLabel = facts.state || facts.mediaType || rest.includes(',') || labelled?.isWellKnown;
+      if (labelled && isLabel) return yield* this.readTitles(rest, { ...setting, facts }, labelled);
+    }
+
+    const pieces = severalTitles(text, part => this.lookUp(part, { ...setting, ids: undefined }));
+    if (pieces) {
+      for (const piece of pieces) yield this.resultOf(piece);
+    } else if (whole.match.status === 'unmatched' && isSentence(text)) {
+      yield ignored('A sentence, not a title.');
+    } else {
+      yield this.resultOf(whole);
+    }
+  }
+
+  private settingOf(facts: Facts): LineSetting {
+    return { mediaType: this.outline.mediaType, habits: this.habits, facts };
+  }
+
+  private lookUp(text: string, setting: LineSetting): Piece | null {
+    const readings = readingsOf(text.slice(0, MAX_READ_LENGTH), setting);
+    const [fallback] = readings;
+    return fallback
+      ? { fallback, ...this.matcher.matchReadings(readings, this.outline.hints) }
+      : null;
+  }
+
+  private resultOf({ match, reading, fallback }: Piece): Result {
+    const { query, facts } = reading ?? fallback;
+    const above = this.outline.state;
+    // An empty check box under "Watching" means not finished, rather than not started.
+    const noted =
+      facts.state === 'watchlist' && above === 'current' ? above : (facts.state ?? above);
+    if (noted === 'dropped') return ignored('Marked as not finished.');
+    const type = (match.title ?? match.candidates[0] ?? query).mediaType;
+    // A rating beside a title that is yet to be seen is somebody else's.
+    const rating = noted === 'watchlist' ? null : (facts.rating ?? null);
+    const state =
+      noted === 'current' ? inProgressState(type) : (noted ?? (rating ? 'watched' : null));
+    return { kind: 'title', match, query, state, rating };
+  }
+}
 
 /** Reads one line each time it is asked, so the caller can yield between lines. */
 export function* readPaste(
   text: string,
   matcher: Matcher,
-  { mediaType }: PasteOptions,
+  options: PasteOptions,
 ): Generator<PastedLine> {
-  for (const [at, source] of text.split(/\r\n|\r|\n/).entries()) {
-    const name = source.trim();
-    if (!name) continue;
-    const year = /\((\d{4})\)$/.exec(name);
-    const query: MatchQuery = {
-      names: [name.slice(0, year?.index)],
-      year: year && Number(year[1]),
-      mediaType,
-      isTypeCertain: false,
-      origin: 'typed',
-    };
-    const match = matcher.match(query);
-    yield { kind: 'title', line: at + 1, source, match, query, state: null, rating: null };
+  const lines = text.split(/\r\n|[\n\r\u2028\u2029]/);
+  const reader = new PasteReader(text, lines, matcher, options);
+  const frontMatter = frontMatterLength(lines);
+  for (const [at, source] of lines.entries()) {
+    if (!source.trim()) continue;
+    const results = at < frontMatter ? [ignored('The note’s settings.')] : reader.read(at);
+    for (const result of results) yield { ...result, line: at + 1, source };
   }
 }

@@ -1,0 +1,70 @@
+/** How one paste writes its ratings, where a single line cannot tell. */
+export interface RatingHabits {
+  /** What a number with no scale is out of. Null where the paste does not show it. */
+  bareScale: number | null;
+  /** Among runs of stars, one star is a rating; elsewhere it marks a favourite. */
+  countsStars: boolean;
+}
+
+const NUMBER = String.raw`\d{1,3}(?:[.,]\d\d?|\s?½)?`;
+const STAR = String.raw`[★⭐🌟✭]\uFE0F?`;
+
+/** A rating that names its scale. */
+export const SCALED_RATING = [
+  String.raw`${NUMBER} ?(?:/|out of) ?(?:100|10|5)(?![\d/]|[.,]\d)(?: ?(?:stars|${STAR}))?`,
+  String.raw`${NUMBER}[ -]?(?:stars?\b|${STAR}(?!${STAR})|\*(?!\S))`,
+  String.raw`${STAR} ?${NUMBER}(?![\d/]| ?\p{L})`,
+  String.raw`(?:${STAR} ?){1,10}(?:½|1/2)?[☆✩]{0,9}`,
+  String.raw`(?<!\S)\*{2,5}(?:½|1/2)?(?!\S)`,
+].join('|');
+
+export const BARE_RATING = NUMBER;
+
+export function numberIn(text: string): number | null {
+  const found = /(\d+(?:[.,]\d+)?)(\s?½)?/.exec(text);
+  return found && Number(found[1]!.replace(',', '.')) + (found[2] ? 0.5 : 0);
+}
+
+function outOfTen(value: number, scale: number | null): number | null {
+  if (!scale || value <= 0 || value > scale) return null;
+  return Math.max(1, Math.round((value * 10) / scale));
+}
+
+/** 1 to 10, or null for a rating that is out of range or whose scale is unknown. */
+export function readRating(text: string, { bareScale, countsStars }: RatingHabits): number | null {
+  const hasNumber = /^\D*\d/.test(text.replace(/(?<=[★⭐*]\uFE0F? ?)1\/2/u, ''));
+  if (!hasNumber) {
+    const full = text.match(/[★⭐🌟✭*]/gu)?.length ?? 0;
+    const empty = text.match(/[☆✩]/g)?.length ?? 0;
+    const half = /½|1\/2/.test(text) ? 0.5 : 0;
+    if (full === 1 && !empty && !half && !countsStars) return null;
+    return outOfTen(full + half, full + empty > 5 ? 10 : 5);
+  }
+  const value = numberIn(text)!;
+  const scale = /(?:\/|out of) ?(\d+)/i.exec(text)?.[1];
+  if (scale) return outOfTen(value, Number(scale));
+  if (/star|[★⭐🌟✭*]/iu.test(text)) return outOfTen(value, value > 5 ? 10 : 5);
+  return outOfTen(value, bareScale);
+}
+
+/** The scale of a whole column of numbers. One or two low numbers could be out of anything. */
+export function scaleOf(values: number[]): number | null {
+  const share = (limit: number): number =>
+    values.filter(value => value > limit).length / values.length;
+  if (share(10) > 0.5) return 100;
+  if (values.some(value => value > 5 && value <= 10)) return 10;
+  return values.length >= 3 ? 5 : null;
+}
+
+const BARE_AT_LINE_END = new RegExp(
+  String.raw`(?:[-–—:=|,] |\t|rat(?:ed|ing) )(${NUMBER}) ?\|?$`,
+  'gim',
+);
+
+export function ratingHabitsOf(text: string): RatingHabits {
+  const values = Array.from(text.matchAll(BARE_AT_LINE_END), found => numberIn(found[1]!)!);
+  return {
+    bareScale: scaleOf(values),
+    countsStars: new RegExp(`${STAR} ?${STAR}`, 'u').test(text),
+  };
+}
