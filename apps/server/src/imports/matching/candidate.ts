@@ -1,3 +1,4 @@
+import type { MediaType } from '@twinpicks/core';
 import type { CatalogTitle } from '../../catalog/catalog-title';
 import { type CreatorFit, fitCreators, readPeople } from './creators';
 import { DOUBT, type Hints, type Reading } from './match';
@@ -15,7 +16,7 @@ export interface Asked<Kind extends Reading = Reading> {
 }
 
 /** What keeps a candidate from being matched outright, whatever its doubt adds up to. */
-export type Objection = 'id' | 'type' | 'creator' | 'year' | 'drift' | 'part' | 'obscure';
+export type Objection = 'id' | 'type' | 'creator' | 'year' | 'drift' | 'part' | 'near' | 'obscure';
 
 interface Evidence {
   title: CatalogTitle;
@@ -78,6 +79,13 @@ function creatorDoubt({ title, name, creator }: Evidence): number {
   return title.mediaType === 'book' ? DOUBT.offer + 2 : DOUBT.ask;
 }
 
+/** Lists mix films with shows far more often than either with books. */
+function typeDoubt(asked: MediaType, { title, name, creator }: Evidence): number {
+  if (title.mediaType === asked) return 0;
+  const isFar = (asked === 'book' || title.mediaType === 'book') && creator !== 'agrees';
+  return (isFar ? 4.5 : 1.5) + (name.kind === 'same' ? 0 : 1);
+}
+
 /** Names of one common word are used again and again, often by titles that the catalogue lacks. */
 function isObscureNamesake(
   { names }: Asked,
@@ -102,6 +110,8 @@ function objectionTo(asked: Asked, evidence: Evidence, index: TitleIndex): Objec
   }
   // "Chernobyl" is more likely a show that the catalogue lacks than "Chernobyl: Zone of Exclusion".
   if (name.kind === 'part' && isObscureNamesake(asked, evidence, index)) return 'part';
+  if (name.kind === 'near' && evidence.fame < OBSCURE_FAME && asked.names[0]!.words.length === 1)
+    return 'near';
   if (gap === 0) return null;
   if (asked.year !== null) {
     if (gap === null && evidence.fame < OBSCURE_FAME && asked.names[0]!.words.length < 3)
@@ -130,14 +140,17 @@ export function weigh<Kind extends Reading>(
   if (name.doubt > DOUBT.offer + 1.5) return null;
   const gap = year === null || title.year === null ? null : Math.abs(year - title.year);
   const fame = index.fameOf(title);
+  // With nothing but a loose likeness to go by, a person meant a well-known title or none.
+  if (year === null && name.doubt > 5.5 && fame < WELL_KNOWN_FAME && creator !== 'agrees')
+    return null;
   const evidence = { title, name, creator, gap, fame };
-  const isOtherType = title.mediaType !== reading.query.mediaType;
+
   const doubt =
     reading.doubt +
     name.doubt +
     yearDoubt(asked, evidence) +
     creatorDoubt(evidence) +
-    (isOtherType ? (name.kind === 'same' ? 1.5 : 2.5) : 0);
+    typeDoubt(reading.query.mediaType, evidence);
   const rank = Math.log(fame) - RANK_PER_DOUBT * doubt + (fitsHints(hints, title) ? HINT_RANK : 0);
   const objection = objectionTo(asked, evidence, index);
   return { title, name, creator, gap, fame, reading, objection, doubt, rank };

@@ -13,7 +13,7 @@ const NO_FIT: NameFit = { kind: 'near', doubt: Infinity };
 function sameFit(asked: Name, held: Name): NameFit {
   if (asked.exact === held.exact) return { kind: 'same', doubt: 0 };
   const isArticleAdded = asked.hasArticle && !held.hasArticle && held.words.length < 3;
-  return { kind: 'same', doubt: isArticleAdded ? 2.9 : 0.6 };
+  return { kind: 'same', doubt: isArticleAdded || (asked.hasSign && !held.hasSign) ? 2.9 : 0.6 };
 }
 
 /** Numbers tell sequels and volumes apart. The first of a series often goes without its number. */
@@ -27,7 +27,7 @@ function shortenedDoubt({ side, name, lostNumber }: NamePart): number {
     if (name.words.length >= 3) return 2.5;
     return name.words.length === 2 || name.hasArticle ? DOUBT.ask : 5;
   }
-  if (lostNumber) return lostNumber === '1' ? 3.75 : 5;
+  if (lostNumber) return 3.75;
   return isNumber(name.words.at(-1)!) && name.words.length > 1 ? 2 : DOUBT.ask;
 }
 
@@ -55,10 +55,14 @@ function sharedShares(asked: Name, held: Name): [number, number] {
 function spellingDoubt(asked: Name, held: Name): number {
   const length = Math.max(asked.key.length, held.key.length);
   if (length < 4 || Math.abs(asked.key.length - held.key.length) > length / 3) return Infinity;
-  const share = slipsBetween(asked.key, held.key) / length;
+  const slips = slipsBetween(asked.key, held.key);
+  // A changed ending is no slip: Predator and Predators.
+  const isSlip = slips === 1 && asked.key.at(-1) === held.key.at(-1);
+  if (isSlip && length >= 8) return Math.min(2.9, 1.6 + 16 / length);
+  const share = slips / length;
   if (share > 0.34) return Infinity;
-  // In a short name one letter often makes another title: Watchmen and Watchman.
-  return Math.max(1.6 + 16 * share, length < 10 ? 4.6 : 0);
+  // In a short name one letter often makes another title: Tangled and Mangled.
+  return Math.max(1.6 + 16 * share, length < 14 ? 4.6 : 0);
 }
 
 function wordingDoubt(asked: Name, held: Name): number {
@@ -87,7 +91,8 @@ function fitName(asked: WholeName, held: WholeName): NameFit {
   if (asked.key === held.key) return sameFit(asked, held);
   let best = nearFit(asked, held);
   const consider = (doubt: number): void => {
-    if (doubt < best.doubt) best = { kind: 'part', doubt };
+    const margin = best.kind === 'near' && best.doubt > DOUBT.sure && doubt < 5 ? 0.5 : 0;
+    if (doubt < best.doubt + margin) best = { kind: 'part', doubt };
   };
   for (const part of held.parts) if (part.name.key === asked.key) consider(shortenedDoubt(part));
   for (const part of asked.parts) {

@@ -6,11 +6,13 @@ export interface Name {
   text: string;
   /** Without case, accents, punctuation or spaces. */
   exact: string;
-  /** Also without articles, and with one spelling for numbers and common short forms. */
+  /** Also without articles or "and", and with one spelling for numbers and common short forms. */
   words: string[];
   /** The words, run together. */
   key: string;
   hasArticle: boolean;
+  /** It starts with a sign that sets it apart: "#Alive". */
+  hasSign: boolean;
 }
 
 /** A name without its subtitle, or a subtitle alone. */
@@ -37,6 +39,7 @@ const SPELLINGS = new Map<string, string>([
     versus: 'vs',
     brothers: 'bros',
     n: 'and',
+    plus: 'and',
     grey: 'gray',
     twenty: '20',
     twentieth: '20th',
@@ -65,16 +68,26 @@ function spell(word: string): string {
 export function readName(source: string): Name {
   const cut = source.slice(0, MAX_NAME_LENGTH);
   const text = cut.includes(',') ? cut.replace(TRAILING_ARTICLE, '$2 $1$3') : cut;
-  const folded = foldText(text.replace(' + ', ' & ')).split(' ');
+  const folded = foldText(text).split(' ');
   const spelled = folded.map(spell);
   const kept = spelled.filter(
     (word, at) =>
-      !ARTICLES.has(word) && !(at && SEQUEL_WORDS.has(word) && isNumber(spelled[at + 1] ?? '')),
+      !ARTICLES.has(word) &&
+      word !== 'and' &&
+      !(at && SEQUEL_WORDS.has(word) && isNumber(spelled[at + 1] ?? '')),
   );
   const words = kept.length ? kept : spelled;
   // A name of signs alone, such as "$", has nothing left once folded.
-  const exact = folded.join('') || text.trim();
-  return { text, exact, words, key: words.join('') || exact, hasArticle: ARTICLES.has(folded[0]!) };
+  const hasSign = /^[#@$]/.test(text);
+  const exact = `${hasSign ? text[0] : ''}${folded.join('')}` || text.trim();
+  return {
+    text,
+    exact,
+    words,
+    key: words.join('') || exact,
+    hasArticle: ARTICLES.has(folded[0]!),
+    hasSign,
+  };
 }
 
 function sequelNumberIn({ text, words }: Name): string | undefined {

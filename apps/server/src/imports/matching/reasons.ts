@@ -5,6 +5,8 @@ import { DOUBT, type MatchQuery } from './match';
 
 const NOUNS: Record<MediaType, string> = { movie: 'film', tv: 'show', book: 'book' };
 
+const NO_EXACT_NAME = 'No title has exactly this name.';
+
 const quoted = (title: CatalogTitle): string => `“${title.name}”`;
 
 function objectionText(
@@ -25,6 +27,8 @@ function objectionText(
 
     case 'part':
       return `Only a part of the name fits ${quoted(title)}.`;
+    case 'near':
+      return NO_EXACT_NAME;
     case 'obscure':
       return `Only a little-known ${NOUNS[title.mediaType]} has this name.`;
     case null:
@@ -35,13 +39,13 @@ function objectionText(
 /** Why the best candidate was not matched outright. */
 export function reasonToAsk(best: Candidate, rival: Candidate | undefined): string {
   const { title, name, reading } = best;
-  if (name.kind === 'near' && name.doubt > DOUBT.sure) return 'No title has exactly this name.';
+  if (name.kind === 'near' && name.doubt > DOUBT.sure) return NO_EXACT_NAME;
   const objection = objectionText(best, best.objection);
   if (objection) return objection;
   if (reading.doubt > DOUBT.sure)
     return `The line says more than ${quoted(title)}, so it may name another title.`;
   if (name.kind === 'part') return objectionText(best, 'part')!;
-  if (!rival || name.kind === 'near') return 'No title has exactly this name.';
+  if (!rival || name.kind === 'near') return NO_EXACT_NAME;
   if (rival.name.kind !== 'same') return `This could also be ${quoted(rival.title)}.`;
   if (rival.title.mediaType !== title.mediaType) {
     return `A ${NOUNS[title.mediaType]} and a ${NOUNS[rival.title.mediaType]} share this name.`;

@@ -17,7 +17,7 @@ const COMMON_WORD_USES = 4;
 const EDGE_LENGTH = 3;
 /** A name is worth comparing when about this share of its pieces is the query's. */
 const MIN_OVERLAP = 0.3;
-const UNINDEXED_WORDS = new Set('of and in to on for de la with'.split(' '));
+const UNINDEXED_WORDS = new Set('of in to on for de la with'.split(' '));
 
 const inYear = (hash: number, year: number): number => Math.imul(hash ^ year, 0x9e3779b1) >>> 0;
 

@@ -1,5 +1,5 @@
 import type { PlainLine } from './markup';
-import { isHeadingWording } from './vocabulary';
+import { isHeadingWording, MONTH } from './vocabulary';
 
 /** No name with its notes is longer. The rest of such a line is read only as a list of titles. */
 export const MAX_READ_LENGTH = 300;
@@ -18,6 +18,11 @@ export function frontMatterLength(lines: string[]): number {
   return block[end]?.trim() === '---' ? end + 2 : 0;
 }
 
+export interface Neighbours {
+  previous: string;
+  next: string;
+}
+
 export interface HeadingSigns {
   text: string;
   level?: number;
@@ -25,23 +30,34 @@ export interface HeadingSigns {
   isMarked: boolean;
   /** Made of the words that headings use. */
   isWorded: boolean;
+  /** It opens the paste or follows a blank line. */
+  opensBlock: boolean;
   /** It stands right above a list's first item. */
   isAboveList: boolean;
 }
 
-const isYear = (text: string): boolean => /^(?:19|20)\d\d$/.test(text);
+const DATE_ALONE = new RegExp(`^(?:(?:19|20)\\d\\d|${MONTH})$`, 'i');
 
-/** Lines that hold a year alone are headings where the next or last year has one too. */
-export function headingYears(lines: string[]): Set<string> {
-  const years = new Set(lines.map(line => line.trim()).filter(isYear));
-  return new Set([...years].filter(year => years.has(`${+year + 1}`) || years.has(`${+year - 1}`)));
+/** "2012" and "May" are titles, unless the year before or after, or another month, stands alone too. */
+export function dateHeadings(lines: string[]): Set<string> {
+  const dates = new Set(lines.map(line => line.trim()).filter(line => DATE_ALONE.test(line)));
+  const months = [...dates].filter(date => Number.isNaN(Number(date)));
+  const years = [...dates].filter(date => dates.has(`${+date + 1}`) || dates.has(`${+date - 1}`));
+  return new Set([...years, ...(months.length > 1 ? months : [])]);
+}
+
+/** Whether a line's first number counts on from that of the line above or below. */
+export function isCounted(lines: string[], at: number): boolean {
+  const [above, own, below] = [at - 1, at, at + 1].map(near =>
+    Number.parseInt(lines[near] ?? '', 10),
+  );
+  return Math.abs(own! - above!) === 1 || Math.abs(own! - below!) === 1;
 }
 
 export function headingSigns(
   source: string,
   plain: PlainLine,
-  next: string,
-  years: Set<string>,
+  { previous, next }: Neighbours,
 ): HeadingSigns {
   const hashes = /^\s*(#{1,6})(?:\s|(?=#*\p{Lu}))|^\s*<h([1-6])\b/u.exec(source);
   const isFenced =
@@ -54,7 +70,8 @@ export function headingSigns(
     level: hashes ? (hashes[1]?.length ?? Number(hashes[2])) : undefined,
     isMarked:
       /^\s*(?:#+\s|<h)/.test(source) || isFenced || isUnderlined || plain.text.endsWith(':'),
-    isWorded: isHeadingWording(text) || (!isItem && years.has(text)),
+    isWorded: isHeadingWording(text),
+    opensBlock: !previous.trim(),
     isAboveList: !isItem && /^\s*(?:[-*•◦☐☑]|\d+[.)]\s|\[.?\])/.test(next),
   };
 }

@@ -16,12 +16,12 @@ export interface PlainLine {
 
 const BULLETS = /^(?:[\s>•◦▪▫■●○‣⁃·∙→➤►▶\u2500-\u257f]|(?:[-–—+]+|\|-+|`-+)|\*(?=\s|[^*]*$))+/u;
 /** "1. ", "2) ", "(3) ", "#4 ", "5 - ". Numbers that a name could start with are left for later. */
-const NUMBERING = /^(?:\d{1,4}[.)](?=\s|\p{L}|$)|#\d{1,3}[.:)]?\s|\d{1,3} :|[a-z]\)\s)\s*/u;
+const NUMBERING =
+  /^(?:\d{1,3}[.)](?=\s|$|\p{L}[^.]*(?: |$))|#\d{1,3}[.:)]?\s|\d{1,3} :|[a-z]\)\s)\s*/u;
 const CHECK_BOX = /^(?:\[([ xX✓✔]?)\]|\(([ xX])\))(?!\()/;
 const TICKED = /[☑☒✅✓✔🗹]/u;
 const UNTICKED = /[☐⬜🔲◻□]/u;
-const MARKDOWN_LINK =
-  /!?\[([^[\]]*)\]\(((?:[^()\s]|\([^()\s]*\))*[./](?:[^()\s]|\([^()\s]*\))*)\)/g;
+const MARKDOWN_LINK = /!?\[([^[\]]*)\]\(((?=[^()\s]*[./])(?:[^()\s]|\([^()\s]*\))+)\)/g;
 const ADDRESS = /\b(?:https?:\/\/|www\.|(?:imdb|letterboxd|goodreads)\.com\/)[^\s<>"]+/gi;
 const TAG = /<\/?(?:a|b|i|u|s|p|em|strong|del|li|ul|ol|span|div|h[1-6])\b[^<>]*>/gi;
 const IMDB_ID = /\btt\d{7,9}\b/;
@@ -40,7 +40,7 @@ function withoutFileMarks(text: string): string {
 
 function withoutEmphasis(text: string): string {
   return text
-    .replace(/(\*{1,3}|_{1,3}|`|~~)(?=[^\s*])(.*?[^\s*])\1(?![\p{L}\d])/gu, '$2')
+    .replace(/(\*{1,3}|_{1,3}|`|~~)(?=[^\s*])(.{0,300}?[^\s*])\1(?![\p{L}\d])/gu, '$2')
     .replace(/\[\[|\]\]/g, '');
 }
 

@@ -44,7 +44,8 @@ export function readRating(text: string, { bareScale, countsStars }: RatingHabit
   const scale = /(?:\/|out of) ?(\d+)/i.exec(text)?.[1];
   if (scale) return outOfTen(value, Number(scale));
   if (/star|[★⭐🌟✭*]/iu.test(text)) return outOfTen(value, value > 5 ? 10 : 5);
-  return outOfTen(value, bareScale);
+  // People rate in wholes and halves; an 8.3 is the crowd's average.
+  return Number.isInteger(value * 2) ? outOfTen(value, bareScale) : null;
 }
 
 /** The scale of a whole column of numbers. One or two low numbers could be out of anything. */

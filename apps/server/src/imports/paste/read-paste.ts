@@ -4,11 +4,13 @@ import {
   frontMatterLength,
   headingSigns,
   type HeadingSigns,
-  headingYears,
+  dateHeadings,
+  isCounted,
   isRule,
   isSentence,
   MAX_READ_LENGTH,
 } from './layout';
+import { judgeHeading } from './judge-heading';
 import { type PlainLine, toPlainLine } from './markup';
 import { type Facts, mergeFacts } from './notes';
 import { Outline } from './outline';
@@ -23,7 +25,6 @@ type Result = Omit<IgnoredLine, 'line' | 'source'> | Omit<TitleLine, 'line' | 's
 
 /** Room for two hundred titles on a line. */
 const MAX_LINE_LENGTH = 6000;
-const HEADING = 'A heading.';
 
 const ignored = (reason: string): Result => ({ kind: 'ignored', reason });
 
@@ -31,7 +32,7 @@ const ignored = (reason: string): Result => ({ kind: 'ignored', reason });
 class PasteReader {
   private readonly outline: Outline;
   private readonly habits: RatingHabits;
-  private readonly years: Set<string>;
+  private readonly dates: Set<string>;
   private table: Table | null = null;
 
   constructor(
@@ -42,7 +43,7 @@ class PasteReader {
   ) {
     this.outline = new Outline(mediaType);
     this.habits = ratingHabitsOf(text);
-    this.years = headingYears(lines);
+    this.dates = dateHeadings(lines);
   }
 
   *read(at: number): Generator<Result> {
@@ -50,6 +51,7 @@ class PasteReader {
     if (isRule(source) || source.startsWith('```')) return yield ignored('A divider.');
     if (source.length > MAX_LINE_LENGTH) return yield this.tooLong(source);
     const headed = source.length <= MAX_READ_LENGTH && Table.headedAt(this.lines, at);
+    if (!this.lines[at - 1]?.trim()) this.table = null;
     if (headed) {
       this.table = headed;
       return yield ignored('A table’s header.');
@@ -58,7 +60,7 @@ class PasteReader {
     this.table = null;
     const parts = source.split(/<br ?\/?>|<\/li>/i).filter(part => part.trim());
     if (!parts.length) yield ignored('No title on this line.');
-    for (const part of parts) yield* this.readText(part, this.lines[at + 1] ?? '');
+    for (const part of parts) yield* this.readText(part, at);
   }
 
   private tooLong(source: string): Result {
@@ -86,58 +88,42 @@ class PasteReader {
     yield piece ? this.resultOf(piece) : ignored('No title in this row.');
   }
 
-  private *readText(source: string, next: string): Generator<Result> {
+  private *readText(source: string, at: number): Generator<Result> {
     const plain = toPlainLine(source);
     if (!plain.ids && !/[\p{L}\p{N}]/u.test(plain.text)) {
       return yield ignored(
         plain.hasLink ? 'A link that names no title.' : 'No title on this line.',
       );
     }
-    const setting = { ...this.settingOf(plain.facts), ids: plain.ids };
+    const setting = {
+      ...this.settingOf(plain.facts),
+      ids: plain.ids,
+      isNumbered: isCounted(this.lines, at),
+    };
     const whole = this.lookUp(plain.text, setting);
     if (!whole) return yield ignored('No title on this line.');
 
     if (plain.text.length <= MAX_READ_LENGTH && !plain.ids) {
-      const signs = headingSigns(
-        source.slice(0, MAX_READ_LENGTH),
-        plain,
-        next.slice(0, MAX_READ_LENGTH),
-        this.years,
+      const [previous = '', next = ''] = [at - 1, at + 1].map(near =>
+        this.lines[near]?.slice(0, MAX_READ_LENGTH),
       );
+      const signs = headingSigns(source.slice(0, MAX_READ_LENGTH), plain, { previous, next });
       const heading = this.readHeading(signs, plain, whole);
       if (heading) return yield heading;
     }
     yield* this.readTitles(plain.text, setting, whole);
   }
 
-  /** Null for a line that is no heading. Where a heading could be a title, the catalogue decides. */
+  /** Null for a line that is to be read as titles. */
   private readHeading(signs: HeadingSigns, plain: PlainLine, whole: Piece): Result | null {
-    const { isMarked, isWorded, isAboveList, text } = signs;
-    const { status } = whole.match;
-    const facts = (whole.reading ?? whole.fallback).facts;
-    const hasNotes =
-      facts.rating != null || (facts.year !== undefined && !isWorded) || plain.facts.state;
-    if (hasNotes && (status !== 'unmatched' || !isMarked)) return null;
-
-    const label = labelIn(text);
-    const isLabel = Boolean(label.state ?? label.mediaType);
-    const isTitle = whole.isWellKnown && !whole.reading?.hasRemark && whole.reading?.doubt === 0;
-    const isBareYear = /^\d{4}$/.test(text);
-    if (isMarked && isTitle && !isWorded && !isBareYear) {
-      const reason = 'This line looks like a heading, but it is also a title.';
-      return this.resultOf({
-        ...whole,
-        match: { ...whole.match, status: 'ambiguous', title: null, reason },
-      });
-    }
-    const isHeading =
-      isMarked ||
-      (isWorded &&
-        (plain.isItem ? isLabel && isAboveList : isBareYear || isAboveList || !isTitle)) ||
-      (!plain.isItem && (isBareYear || isAboveList) && status !== 'matched' && !isTitle);
-    if (!isHeading) return null;
-    this.outline.open(text, signs.level);
-    return ignored(HEADING);
+    const isDate = !plain.isItem && this.dates.has(signs.text);
+    const verdict = isDate ? 'heading' : judgeHeading(signs, plain, whole);
+    if (verdict === 'title') return null;
+    this.outline.open(signs.text, signs.level);
+    if (verdict === 'heading') return ignored('A heading.');
+    const reason = 'This line may be a heading rather than a title.';
+    const match = { ...whole.match, status: 'ambiguous' as const, title: null, reason };
+    return this.resultOf({ ...whole, match });
   }
 
   private *readTitles(text: string, setting: LineSetting, whole: Piece): Generator<Result> {

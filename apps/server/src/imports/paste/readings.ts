@@ -17,6 +17,8 @@ export interface LineSetting {
   facts: Facts;
   ids?: OutsideIds;
   creators?: string[];
+  /** It starts with a number that goes on from the line above or below. */
+  isNumbered?: boolean;
 }
 
 interface Start {
@@ -25,7 +27,7 @@ interface Start {
   creator?: string;
 }
 
-const MAX_STARTS = 5;
+const MAX_STARTS = 6;
 const MAX_ENDS = 9;
 const MAX_CREATOR_WORDS = 8;
 
@@ -34,19 +36,24 @@ const SEPARATOR =
 const EDGE_MARKS = /^[\s\-–—=~|/>,:;.!?"“”)\]]+|[\s\-–—=~|/>,:;"“”([]+$/g;
 const CREDIT =
   /^(?:(?:directed|written|created|a (?:film|novel|book)) by|by|dir(?:ector)?[.:]?(?: by)?|author:?|from) /i;
-const LEADING_NUMBER = /^(?:\d{1,3}(?: ?[-–—:|,] ?| )|[([]\d{1,3}[)\]] )/;
+const LEADING_NUMBER = /^(?:\d{1,3}(?: ?[-–—:|,] ?| )|[([]\d{1,3}[)\]] |\d{4}[.)] )/;
 
 const trimMarks = (text: string): string => text.replace(EDGE_MARKS, '');
 const hasWords = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
+const isStars = (text: string): boolean => /[★⭐🌟✭*]/u.test(text);
 const couldBePeople = (text: string): boolean =>
   /^\p{L}[\p{L}\p{M} .,'’&-]*$/u.test(text) && text.split(' ').length <= MAX_CREATOR_WORDS;
 
 /** Where the name may begin: after a list number, a date, a rating or its author. */
-function startsOf(text: string, notes: Note[]): Start[] {
+function startsOf(text: string, notes: Note[], isNumbered = false): Start[] {
   const starts: Start[] = [{ at: 0, doubt: 0 }];
   const number = LEADING_NUMBER.exec(text)?.[0];
   // "12 Monkeys" must not become "Monkeys", so a number with no mark after it is doubted.
-  if (number) starts.push({ at: number.length, doubt: /^\d+ $/.test(number) ? DOUBT.ask : 1.5 });
+  if (number)
+    starts.push({
+      at: number.length,
+      doubt: /^\d+ $/.test(number) && !isNumbered ? DOUBT.ask : 1.5,
+    });
   let at = number && notes[0]?.start !== 0 ? number.length : 0;
   for (const note of notes) {
     if (hasWords(text.slice(at, note.start))) break;
@@ -56,9 +63,8 @@ function startsOf(text: string, notes: Note[]): Start[] {
   }
   for (const mark of text.slice(at).matchAll(/ [-–—|] |[–—]|[:,.] |['’]s /g)) {
     const creator = trimMarks(text.slice(at, at + mark.index));
-    const isInitial = /(?:^|[ .])\p{L}$/u.test(creator) && mark[0] === '. ';
     if (!couldBePeople(creator)) break;
-    if (!isInitial) starts.push({ at: at + mark.index + mark[0].length, doubt: 0.5, creator });
+    starts.push({ at: at + mark.index + mark[0].length, doubt: 0.5, creator });
   }
   return starts.slice(0, MAX_STARTS);
 }
@@ -88,7 +94,7 @@ function remarksAfter(text: string, end: number, notes: Note[]): string[] {
 function remarkDoubt(name: string, after: string, remark: string, type: MediaType): number {
   const opening = after.slice(0, after.indexOf(remark));
   // A year or a rating has already closed the name.
-  if (hasWords(opening) || /[★⭐]/.test(opening)) return 0.5;
+  if (hasWords(opening) || isStars(opening)) return 0.5;
   if (
     /^(?:(?:part|pt|vol|volume|chapter|episode)\b|[\divx]+\b(?! \p{L}))/iu.test(remark) &&
     !/^I\b/.test(remark)
@@ -99,10 +105,7 @@ function remarkDoubt(name: string, after: string, remark: string, type: MediaTyp
   if (!isSetOff) return DOUBT.ask + 0.5;
   const isBracketed = /[([]/.test(opening);
   const isTitleCase =
-    remark
-      .split(' ')
-      .filter(word => word.length > 3)
-      .every(word => /^\p{Lu}/u.test(word)) && remark.includes(' ');
+    (remark.match(/\b\p{Lu}\p{Ll}+/gu)?.length ?? 0) > 1 && !/\b\p{Ll}{4}/u.test(remark);
   if (soundsLikeRemark(remark) && (isBracketed || !isTitleCase)) return 1;
   if (
     /^\p{Ll}/u.test(remark) &&
@@ -111,7 +114,7 @@ function remarkDoubt(name: string, after: string, remark: string, type: MediaTyp
     !CREDIT.test(remark)
   )
     return 1.5;
-  if (isBracketed && (type === 'book' ? /#|\bbook \d/i.test(remark) : true)) return 1.5;
+  if (isBracketed && (type !== 'book' || /#|\bbook \d/i.test(remark))) return 1.5;
   return DOUBT.ask;
 }
 
@@ -124,6 +127,14 @@ function readingsBetween(
 ): LineReading[] {
   const name = trimMarks(text.slice(start.at, end));
   if (!name && (text || !setting.ids)) return [];
+  // Matching passes over signs, so stars left in a name would be lost as a rating.
+  if (
+    notes.some(
+      note =>
+        note.start >= start.at && note.end <= end && isStars(text.slice(note.start, note.end)),
+    )
+  )
+    return [];
   const outside = notes.filter(note => note.end <= start.at || note.start >= end);
   const remarks = remarksAfter(text, end, notes);
   // A year deep in a remark is when it was seen, not when it came out.
@@ -198,7 +209,7 @@ const isPlausible = ({ doubt, isCreatorGuessed }: LineReading): boolean =>
  */
 export function readingsOf(text: string, setting: LineSetting): LineReading[] {
   const notes = findNotes(text, setting.habits);
-  const readings = startsOf(text, notes).flatMap(start => {
+  const readings = startsOf(text, notes, setting.isNumbered).flatMap(start => {
     const named = new Map<string, number>();
     for (const end of endsOf(text, start.at, notes)) {
       const name = trimMarks(text.slice(start.at, end));
