@@ -57,3 +57,25 @@ jest.mock('expo-notifications', () => {
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   };
 });
+
+jest.mock('expo-file-system', () => {
+  const disk = new Map<string, Uint8Array | string>();
+  class Entry {
+    readonly uri: string;
+    constructor(...parts: (string | Entry)[]) {
+      this.uri = parts.map(part => (typeof part === 'string' ? part : part.uri)).join('/');
+    }
+    get exists() {
+      return disk.has(this.uri);
+    }
+    get size() {
+      return disk.get(this.uri)?.length ?? 0;
+    }
+    bytes = async () => disk.get(this.uri);
+    create = () => disk.set(this.uri, '');
+    write = (content: Uint8Array | string) => disk.set(this.uri, content);
+    delete = () =>
+      [...disk.keys()].filter(uri => uri.startsWith(this.uri)).map(uri => disk.delete(uri));
+  }
+  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache' } };
+});

@@ -1,6 +1,7 @@
 import { accountsApi } from '@twinpicks/core';
 import { eraseAccountData } from '@/services/accountStorage';
 import { callApi } from '@/services/api';
+import { eraseSharedFiles } from '@/services/files';
 import { resetAddress } from '@/services/links';
 import { repliesStored } from '@/services/replyCache';
 import { stopLibrary } from './library';
@@ -33,5 +34,6 @@ export async function deleteAccount(): Promise<void> {
     // A write still under way would otherwise land after the erasing.
     await Promise.allSettled([stopLibrary(), repliesStored()]);
     await eraseAccountData(id);
+    eraseSharedFiles();
   }
 }

@@ -1,4 +1,10 @@
-import type { MarkState, MediaType, Region, TitleSummary } from '@twinpicks/core';
+import {
+  inProgressState,
+  type MarkState,
+  type MediaType,
+  type Region,
+  type TitleSummary,
+} from '@twinpicks/core';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
@@ -39,6 +45,12 @@ const STATE_LABELS: Record<MarkState, string> = {
 
 export function stateLabel(state: MarkState, mediaType: MediaType): string {
   return state === 'watched' && mediaType === 'book' ? 'Read' : STATE_LABELS[state];
+}
+
+/** The states that a user can choose for a title, in the order of its life. */
+export function stateOptions(mediaType: MediaType): { value: MarkState; label: string }[] {
+  const states = ['watchlist', inProgressState(mediaType), 'watched'] as const;
+  return states.map(value => ({ value, label: stateLabel(value, mediaType) }));
 }
 
 /** "1 film", "2,000 films". */

@@ -1,4 +1,4 @@
-import { inProgressState, type MarkState, type TitleSummary } from '@twinpicks/core';
+import type { MarkState, TitleSummary } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLeaveWatched } from '@/hooks/useLeaveWatched';
@@ -6,7 +6,7 @@ import { useMark } from '@/hooks/useLibrary';
 import { useMarkActions } from '@/hooks/useMarkActions';
 import type { MarkFields } from '@/store/library';
 import { tw } from '@/styles';
-import { MEDIA_WORDS, stateLabel } from '@/utils/wording';
+import { MEDIA_WORDS, stateOptions } from '@/utils/wording';
 import { AppText } from '../basics/AppText';
 import { Button } from '../controls/Button';
 import { RatingPicker } from '../controls/RatingPicker';
@@ -30,13 +30,12 @@ export function MarkSheet({ title, onClose }: Props): ReactElement {
   const changeState = async (next: MarkState | null): Promise<void> => {
     if (next !== state && (await mayChangeState(title, next))) edit({ state: next });
   };
-  const states = ['watchlist', inProgressState(title.mediaType), 'watched'] as const;
 
   return (
     <Sheet isOpen onClose={onClose} title={title.name}>
       <SegmentedControl<MarkState>
         label="Your mark"
-        options={states.map(value => ({ value, label: stateLabel(value, title.mediaType) }))}
+        options={stateOptions(title.mediaType)}
         value={state}
         onChange={next => void changeState(next)}
       />

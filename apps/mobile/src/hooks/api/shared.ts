@@ -17,6 +17,8 @@ export interface QueryOptions {
   keepPrevious?: boolean;
   /** The reply does not depend on the user's marks, so it need not reload after they change. */
   ignoresLibrary?: boolean;
+  /** Dropped from memory as soon as nothing shows it. */
+  isDisposable?: boolean;
 }
 
 /** The server has withdrawn it, so no earlier copy may be shown. */

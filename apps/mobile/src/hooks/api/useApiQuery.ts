@@ -37,6 +37,7 @@ export function useApiQuery<E extends Endpoint>(
       keep(callApi(endpoint, input, { signal })).catch(forgetIfWithdrawn(queryKey)),
     enabled,
     meta: { ignoresLibrary: options.ignoresLibrary },
+    ...(options.isDisposable && { gcTime: 0 }),
     staleTime: options.staleMs ?? 0,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
     refetchInterval: typeof pollMs === 'function' ? ({ state }) => pollMs(state.data) : pollMs,

@@ -1,8 +1,9 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import type { Endpoint, EndpointInput, EndpointReply, Page } from '@twinpicks/core';
 import { useMemo } from 'react';
 import type { z } from 'zod';
 import { callApi } from '@/services/api';
+import { queryClient } from '@/store/queryClient';
 import { forgetIfWithdrawn, useQueryScope, type QueryOptions } from './shared';
 
 type PagedEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
@@ -20,6 +21,10 @@ export interface Paged<Reply extends Page<unknown>> {
   loadMore: () => void;
   isLoadingMore: boolean;
   moreError: Error | null;
+  /** Rewrites the loaded items in place, where reloading every page would cost too much. */
+  mapItems: (change: (item: Reply['items'][number]) => Reply['items'][number]) => void;
+  /** Drops the loaded pages and starts again from the first. */
+  reset: () => void;
 }
 
 export function usePagedQuery<E extends PagedEndpoint>(
@@ -41,6 +46,7 @@ export function usePagedQuery<E extends PagedEndpoint>(
     getNextPageParam: page => page.nextCursor,
     enabled,
     meta: { ignoresLibrary: options.ignoresLibrary },
+    ...(options.isDisposable && { gcTime: 0 }),
     staleTime: options.staleMs ?? 0,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
@@ -64,5 +70,18 @@ export function usePagedQuery<E extends PagedEndpoint>(
     },
     isLoadingMore: query.isFetchingNextPage,
     moreError: failedOnMore ? query.error : null,
+    mapItems: change => {
+      // A page on its way would bring the earlier pages back as they were.
+      void queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<InfiniteData<Reply>>(
+        queryKey,
+        data =>
+          data && {
+            ...data,
+            pages: data.pages.map(page => ({ ...page, items: page.items.map(change) })),
+          },
+      );
+    },
+    reset: () => void queryClient.resetQueries({ queryKey }),
   };
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Avatar, ListRow, Panel, Screen } from '@/components';
+import { ExportRow } from '@/components/marks/ExportRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUser } from '@/hooks/useUser';
 import { formatDate, REGION_NAMES } from '@/utils/wording';
@@ -59,6 +60,7 @@ export function SettingsPage(): ReactElement {
           hasChevron
           onPress={() => navigation.navigate('Import')}
         />
+        <ExportRow />
         <ListRow
           icon="star-outline"
           title="Membership"
