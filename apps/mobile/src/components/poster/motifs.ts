@@ -221,20 +221,12 @@ const tiles: Motif = ({ between }) => {
   ];
 };
 
-const bolt: Motif = ({ between }) => [
-  [
-    'shade',
-    repeat(7, index =>
-      polygon(
-        [index * 44 - 90, 186],
-        [index * 44, 0],
-        [index * 44 + 20, 0],
-        [index * 44 - 70, 186],
-      ),
-    ),
-  ],
-  ['main', disc(100, 96, between(54, 66))],
-  ['spark', polygon([124, 10], [60, 108], [96, 108], [78, 180], [144, 78], [106, 78])],
+const sails: Motif = ({ between }) => [
+  ['shade', SKY],
+  ['main', disc(between(80, 120), 84, between(54, 66))],
+  ['spark', polygon([98, 30], [98, 138], [48, 138]) + polygon([104, 56], [144, 138], [104, 138])],
+  ['ground', polygon([46, 144], [152, 144], [128, 172], [68, 172])],
+  ['ground', swell(164, 10, 25, between(0, 25))],
 ];
 
 const blinds: Motif = ({ between }) => {
@@ -294,7 +286,7 @@ export const MOTIFS: Some<Motif> = [
   bloom,
   pines,
   tiles,
-  bolt,
+  sails,
   blinds,
   keyhole,
   pulse,
