@@ -2,6 +2,7 @@ import { loadConfiguredCatalog } from './catalog';
 import type { Config } from './config';
 import { features as allFeatures } from './features';
 import { buildApp, type HttpApp } from './http/app';
+import { closeApp } from './http/close-app';
 import { openServices, type Adapters } from './open-services';
 import type { Feature, Services } from './services';
 
@@ -36,7 +37,7 @@ export async function createServer(config: Config, options: ServerOptions = {}):
     await services.jobs.start();
     closers.push(() => services.jobs.stop());
     const http = await buildApp(services, features);
-    closers.push(() => http.app.close());
+    closers.push(() => closeApp(http.app));
     return { ...http, services, close };
   } catch (error) {
     await close();

@@ -6,6 +6,7 @@ import type { Logger } from '../log';
 import { OperatorError } from '../operator-error';
 import { migrationsFolder } from '../paths';
 import type { Connection, Database } from './database';
+import { PreparingClient } from './preparing-client';
 
 const POOL_SIZE = 16;
 
@@ -42,6 +43,7 @@ function databaseOn(pool: pg.Pool): Database {
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Connection> {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString,
     application_name: `${APPLICATION} ${randomUUID()}`,
     max: POOL_SIZE,

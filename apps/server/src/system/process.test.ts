@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { libraryApi } from '@twinpicks/core';
 import { expect, it, onTestFinished } from 'vitest';
 import { stamp } from '../testing/api-client';
@@ -46,6 +49,20 @@ it('refuses a second server on its folder, and shuts down cleanly', async () => 
   await server.signUp('still-served');
   expect(await server.stop('SIGTERM')).toBe(0);
 });
+
+it('answers a request under way at shutdown, and then ends its connection', async () => {
+  const { server } = await scratchProcess();
+  const socket = connect(new URL(server.origin).port, '127.0.0.1');
+  const body = '{"email":"late@example.org"}';
+  const head = `POST /auth/magic HTTP/1.1\r\nhost: x\r\nexpect: 100-continue\r\ncontent-type: application/json`;
+  socket.write(`${head}\r\ncontent-length: ${body.length}\r\n\r\n`);
+  await once(socket, 'readable');
+  const stopped = server.stop('SIGTERM');
+  await until('shutdown', () => server.output.includes('shutting down'));
+  socket.write(body);
+  expect(await text(socket)).toContain('202 Accepted');
+  expect(await stopped).toBe(0);
+}, 60_000);
 
 it('stops at a bad setting, and names it', async () => {
   const server = new ServerProcess({ DATA_DIR: 'unused', SMTP_URL: 'nonsense' });
