@@ -1,12 +1,5 @@
 import type { CatalogTitle } from '../catalog-title';
-import {
-  areSamePerson,
-  areSpelledAlike,
-  nameForms,
-  personWords,
-  sequelNumbers,
-  type NameForms,
-} from './names';
+import { areSamePerson, areSpelledAlike, nameForms, personWords, type NameForms } from './names';
 
 /** Evidence of this strength is acted on at once. Anything weaker waits for better rivals. */
 export const CERTAIN = 100;
@@ -17,6 +10,8 @@ const IDS_OF_EDITIONS = /^(isbn|openlibrary)/;
 const COLLECTION =
   /^(selected|collected|complete|new|short)*(poems|poetry|stories|essays|works|letters|plays)$/;
 const MOST_CREATORS_COMPARED = 6;
+/** A namesake is mostly far more obscure than this. */
+const MOST_FAME_RATIO = 50;
 
 /** A title with its names made ready for comparing. */
 export interface Work {
@@ -46,6 +41,8 @@ export function compareIds(a: CatalogTitle, b: CatalogTitle): { agree: boolean; 
   return { agree, differ };
 }
 
+const digitsOf = ({ whole }: NameForms): string => whole.replace(/\D/g, '');
+
 type NameMatch = 'same' | 'otherNames' | 'subtitled' | 'alike' | 'none';
 
 function compareNames(a: Work, b: Work): NameMatch {
@@ -56,7 +53,7 @@ function compareNames(a: Work, b: Work): NameMatch {
   if (anyPair((x, y) => x.whole === y.whole)) return 'otherNames';
   if (anyPair((x, y) => x.parts.includes(y.whole))) return 'subtitled';
   const isAlike = (x: NameForms, y: NameForms): boolean =>
-    sequelNumbers(x) === sequelNumbers(y) &&
+    digitsOf(x) === digitsOf(y) &&
     (areSpelledAlike(x.whole, y.whole, 6) ||
       (y.words.length > 0 && ` ${x.words.join(' ')} `.includes(` ${y.words.join(' ')} `)));
   return anyPair(isAlike) ? 'alike' : 'none';
@@ -70,12 +67,16 @@ interface Facts {
   yearsApart: number | null;
   /** The longer running time or page count over the shorter. */
   lengthRatio: number | null;
+  /** The larger vote count over the smaller. */
+  fameRatio: number | null;
   isOtherInstalment: boolean;
 }
 
+const ratio = (a: number, b: number): number | null => (a && b ? Math.max(a / b, b / a) : null);
+
 function compareFacts(a: Work, b: Work): Facts {
   const [x, y] = [a.title, b.title];
-  const lengths = [x, y].map(title => title.runtimeMinutes ?? title.pages ?? 0);
+  const lengthOf = (title: CatalogTitle): number => title.runtimeMinutes ?? title.pages ?? 0;
   return {
     name: compareNames(a, b),
     shareCreator:
@@ -85,8 +86,9 @@ function compareFacts(a: Work, b: Work): Facts {
     shareGenre:
       x.genres.length && y.genres.length ? x.genres.some(g => y.genres.includes(g)) : null,
     yearsApart: x.year === null || y.year === null ? null : Math.abs(x.year - y.year),
-    lengthRatio: lengths.includes(0) ? null : Math.max(...lengths) / Math.min(...lengths),
-    isOtherInstalment: sequelNumbers(a.names[0]!) !== sequelNumbers(b.names[0]!),
+    lengthRatio: ratio(lengthOf(x), lengthOf(y)),
+    fameRatio: ratio(x.popularity, y.popularity),
+    isOtherInstalment: a.names[0]!.instalment !== b.names[0]!.instalment,
   };
 }
 
@@ -101,28 +103,42 @@ function bookEvidence(facts: Facts, isCollection: boolean): number {
   return { otherNames: 60, subtitled: 50, alike: yearsApart ? 0 : 20, none: 0 }[name];
 }
 
+const isAsLong = ({ lengthRatio }: Facts): boolean => lengthRatio !== null && lengthRatio <= 1.05;
+
+/** Films or shows of one name, where one of the two names no creator. */
+function evidenceWithoutCreators(facts: Facts, isShow: boolean, isOnlyOfName: boolean): number {
+  const { shareGenre, yearsApart, lengthRatio, fameRatio } = facts;
+  if (yearsApart === 0) return 70 + Number(shareGenre) + Number(isAsLong(facts));
+  const isAsKnown = fameRatio === null ? shareGenre : fameRatio <= MOST_FAME_RATIO;
+  const mayBeAsLong = isShow || lengthRatio === null || isAsLong(facts);
+  if (shareGenre === false || !isAsKnown || !mayBeAsLong) return 0;
+  if (yearsApart === null) return isOnlyOfName ? 10 : 0;
+  return yearsApart === 1 ? 40 : 0;
+}
+
 function screenEvidence(facts: Facts, isShow: boolean, isOnlyOfName: boolean): number {
   const { name, shareCreator, shareGenre, yearsApart, lengthRatio, isOtherInstalment } = facts;
   // A short and the feature made from it share name and director. Shows are timed in many ways.
-  if (!isShow && (lengthRatio ?? 1) > 2) return 0;
-  const isAsLong = lengthRatio !== null && lengthRatio <= 1.05;
+  if (name === 'none' || (!isShow && (lengthRatio ?? 1) > 2)) return 0;
   if (name === 'same' || name === 'otherNames') {
-    if (shareCreator) {
-      if (yearsApart === 0) return name === 'same' ? CERTAIN : 90;
-      return yearsApart === null ? 60 : yearsApart <= (isAsLong ? 3 : 1) ? 80 - yearsApart : 0;
-    }
-    if (shareCreator === false) return yearsApart === 0 && isAsLong && shareGenre ? 30 : 0;
-    if (yearsApart === 0) return 70 + Number(shareGenre) + Number(isAsLong);
-    if (shareGenre === false) return 0;
-    if (yearsApart === 1) return isShow || isAsLong || lengthRatio === null ? 40 : 0;
-    return yearsApart === null && isOnlyOfName && (isAsLong || (shareGenre && !lengthRatio))
-      ? 10
-      : 0;
+    if (shareCreator === null) return evidenceWithoutCreators(facts, isShow, isOnlyOfName);
+    // Sources credit different people for an early cartoon, and for many a show.
+    if (!shareCreator)
+      return yearsApart === 0 && shareGenre && (isShow || isAsLong(facts)) ? 30 : 0;
+    if (yearsApart === 0) return name === 'same' ? CERTAIN : 90;
+    if (yearsApart === null) return 60;
+    return yearsApart <= (isAsLong(facts) ? 3 : 1) ? 80 - yearsApart : 0;
   }
-  if (name === 'none' || yearsApart === null || shareCreator === false) return 0;
-  if (shareCreator && isAsLong && yearsApart <= (isOtherInstalment ? 0 : 1)) return 50 - yearsApart;
+  if (yearsApart === null || shareCreator === false) return 0;
+  if (shareCreator && isAsLong(facts) && yearsApart <= (isOtherInstalment ? 0 : 1)) {
+    return 50 - yearsApart;
+  }
   const isSubtitledTwin = name === 'subtitled' && yearsApart === 0 && !isOtherInstalment;
-  return isSubtitledTwin && shareGenre && (shareCreator || (lengthRatio ?? 1) <= 1.05) ? 20 : 0;
+  const fits =
+    shareCreator ||
+    isAsLong(facts) ||
+    (!lengthRatio && (facts.fameRatio ?? Infinity) <= MOST_FAME_RATIO);
+  return isSubtitledTwin && shareGenre && fits ? 20 : 0;
 }
 
 /** How strongly two titles are one work: 0 for not, up to `CERTAIN`, and more by an outside id. */

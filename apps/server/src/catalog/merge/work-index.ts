@@ -12,12 +12,11 @@ function keysOf({ title, names, people }: Work): Set<string> {
       `${mediaType}:${whole}`,
       ...[whole, ...parts].map(name => `${mediaType}:${name}:${year}`),
     ]),
-    ...people
-      .slice(0, 2)
-      .flatMap(person => [
-        `${mediaType}/${person.join('')}/${year}`,
-        `${mediaType}/${person.join('')}/${names[0]!.whole}`,
-      ]),
+    ...people.slice(0, 2).flatMap(person => {
+      const key = `${mediaType}/${person.toSorted().join('')}`;
+      const { whole, parts } = names[0]!;
+      return [year, whole, ...parts].map(fact => `${key}/${fact}`);
+    }),
   ]);
 }
 
