@@ -70,7 +70,7 @@ test('acceptance 8: of three rows, two match and one does not, and saving makes 
 test('a paste is left and resumed, and one tap answers each question', async ({ page, user }) => {
   await page.goto('/app/import/paste');
   await checkScreen(page, 'import-paste');
-  await paste(page, '- Blade Runner 2049 9/10\n- Dune\n- Little Women\n\nTo watch:\n- Past Lives');
+  await paste(page, '- Blade Runner 2049 9/10\n- Superman\n- Nosferatu\n\nTo watch:\n- Past Lives');
   await expect(chip(page, '2 ambiguous')).toBeVisible();
 
   await page.goto('/app/import');
@@ -80,11 +80,11 @@ test('a paste is left and resumed, and one tap answers each question', async ({ 
   await row(page, /^Answer 2 questions/).click();
   await expect(page.getByRole('dialog')).toContainText('Line 2');
   await checkScreen(page, 'import-question');
-  await choices(page).filter({ hasText: '1984' }).click();
+  await choices(page).filter({ hasText: '1978' }).click();
   await expect(page.getByRole('dialog')).toContainText('Line 3');
-  await choices(page).filter({ hasText: '2019' }).click();
+  await choices(page).filter({ hasText: '1922' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(row(page, /^Dune \(1984\)/)).toContainText('New: Watched');
+  await expect(row(page, /^Superman \(1978\)/)).toContainText('New: Watched');
 
   await save(page, 'Save 4 titles');
   const marks = await marksOf(user);
@@ -232,5 +232,22 @@ test('a review of 10,000 rows draws only those in view, however far it is scroll
     await expect(row(page, /^Qzx Home Video [5-9]\d\d /).first()).toBeVisible({ timeout: 100 });
   }).toPass({ intervals: [50] });
   expect(await row(page, /^Qzx/).count()).toBeLessThan(60);
+  expect(await user.allMarks()).toEqual([]);
+});
+
+test('the run of questions carries on past the rows that were loaded', async ({ page, user }) => {
+  const lines = Array.from(
+    { length: 103 },
+    (_, index) => `2024-01-02,Qzx Home Video ${index},2011,,3`,
+  );
+  await upload(page, 'ratings.csv', [RATINGS, ...lines].join('\n'));
+  await chip(page, '103 unmatched').click();
+  await row(page, /^Qzx Home Video 0 /).click();
+  for (let line = 2; line <= 104; line++) {
+    await expect(page.getByRole('dialog')).toContainText(`Line ${line}:`);
+    await button(page, line % 50 ? 'Decide later' : 'Skip this row').click();
+  }
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(chip(page, '2 ignored')).toBeVisible();
   expect(await user.allMarks()).toEqual([]);
 });

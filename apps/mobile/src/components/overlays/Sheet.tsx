@@ -96,7 +96,7 @@ function OpenSheet({ onClose, title, isFlush, isTall, children }: Props): ReactE
             </InSheetContext>
           </BottomSheetScrollView>
         </BottomSheet>
-        <Overlays />
+        <Overlays toastAt="top" />
       </GestureHandlerRootView>
     </Modal>
   );

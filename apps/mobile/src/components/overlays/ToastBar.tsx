@@ -16,9 +16,15 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
 });
 
-export function ToastBar({ notice }: { notice: Notice }): ReactElement {
+export function ToastBar({
+  notice,
+  edge,
+}: {
+  notice: Notice;
+  edge: 'top' | 'bottom';
+}): ReactElement {
   const { message, isError, action } = notice;
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACE.xl;
+  const inset = useSafeAreaInsets()[edge] + (edge === 'top' ? SPACE.sm : TAB_BAR_HEIGHT + SPACE.xl);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(notice.message);
     const timer = setTimeout(
@@ -33,7 +39,7 @@ export function ToastBar({ notice }: { notice: Notice }): ReactElement {
       style={[
         tw`absolute inset-x-4 min-h-13 flex-row items-center rounded-panel bg-raised pl-md pr-xs`,
         styles.passThrough,
-        { bottom },
+        { [edge]: inset },
       ]}
     >
       <View style={[tw`flex-1 flex-row items-center gap-sm py-sm`, styles.inert]}>

@@ -33,6 +33,7 @@ export function Review({ detail, onChange, actions: barActions }: Props): ReactE
   const actions = useImportActions(detail, next => {
     onChange(next);
     rows.reset();
+    if (next.savedAt !== detail.savedAt) setFilter('all');
   });
 
   const chips = (

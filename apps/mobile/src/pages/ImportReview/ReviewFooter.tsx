@@ -1,6 +1,6 @@
 import type { ImportDetail, ImportPreview } from '@twinpicks/core';
 import type { ReactElement } from 'react';
-import { Button, PinnedAction } from '@/components';
+import { PinnedAction } from '@/components';
 import type { Loaded } from '@/hooks/api';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { countOf } from '@/utils/wording';
@@ -17,22 +17,11 @@ export function ReviewFooter({ detail, preview, actions, onNeedsDates }: Props):
   const navigation = useAppNavigation();
   const effects = preview.data;
   const isBusy = actions.isBusy || preview.isLoading;
-  const undo = detail.savedAt && (
-    <Button
-      isSmall
-      icon="arrow-undo"
-      label="Undo this import"
-      isDisabled={actions.isBusy}
-      onPress={() => void actions.undo()}
-    />
-  );
   const unsaved = effects ? effects.add + effects.change + effects.keep : 0;
 
   if (effects?.needsDateOrder) {
     return (
-      <PinnedAction label="Say how dates are written" isBusy={isBusy} onPress={onNeedsDates}>
-        {undo}
-      </PinnedAction>
+      <PinnedAction label="Say how dates are written" isBusy={isBusy} onPress={onNeedsDates} />
     );
   }
   if (detail.savedAt && !unsaved) {
@@ -41,9 +30,7 @@ export function ReviewFooter({ detail, preview, actions, onNeedsDates }: Props):
         label="Done"
         isBusy={isBusy}
         onPress={() => navigation.popTo('Tabs', { screen: 'Hub' })}
-      >
-        {undo}
-      </PinnedAction>
+      />
     );
   }
   const changed = effects ? effects.add + effects.change : 0;
@@ -53,8 +40,6 @@ export function ReviewFooter({ detail, preview, actions, onNeedsDates }: Props):
       isBusy={isBusy}
       isDisabled={!unsaved}
       onPress={() => effects && void actions.save(effects)}
-    >
-      {undo}
-    </PinnedAction>
+    />
   );
 }

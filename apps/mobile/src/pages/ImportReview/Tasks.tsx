@@ -69,6 +69,14 @@ export function Tasks({ detail, conflicts, review, actions, onOpen }: Props): Re
         isDisabled: actions.isBusy,
         onPress: actions.matchAgain,
       },
+    under('all') &&
+      savedAt !== null && {
+        icon: 'arrow-undo',
+        title: 'Undo this import',
+        hasChevron: false,
+        isDisabled: actions.isBusy,
+        onPress: () => void actions.undo(),
+      },
   ];
   const tasks = candidates.filter(task => task !== false);
   if (!tasks.length) return null;

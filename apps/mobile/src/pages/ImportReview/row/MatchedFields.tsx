@@ -1,17 +1,18 @@
 import type { ImportRow, ImportRowEdit } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, RatingPicker, SegmentedControl, TitleRow } from '@/components';
+import { AppText, Chip, ChipRow, RatingPicker, SegmentedControl, TitleRow } from '@/components';
 import { tw } from '@/styles';
 import { stateOptions } from '@/utils/wording';
 import { describeRow } from './describeRow';
 
 interface Props {
   row: ImportRow;
+  isBusy: boolean;
   onEdit: (edit: ImportRowEdit) => void;
 }
 
-export function MatchedFields({ row, onEdit }: Props): ReactElement | null {
+export function MatchedFields({ row, isBusy, onEdit }: Props): ReactElement | null {
   if (!row.title) return null;
   const conflict = row.outcome?.conflict;
   return (
@@ -19,17 +20,25 @@ export function MatchedFields({ row, onEdit }: Props): ReactElement | null {
       <TitleRow title={row.title} onPress={undefined}>
         <AppText variant="small">{describeRow(row)}</AppText>
       </TitleRow>
-      <View style={tw`gap-sm px-md pt-sm`}>
+      <View
+        aria-busy={isBusy}
+        style={[tw`gap-sm px-md pt-sm`, isBusy && { opacity: 0.6, pointerEvents: 'none' }]}
+      >
         {conflict && (
-          <SegmentedControl
-            label="Rating to keep"
-            options={[
-              { value: 'stored', label: `Keep my ${conflict.stored}` },
-              { value: 'imported', label: `Take the imported ${conflict.imported}` },
-            ]}
-            value={conflict.kept}
-            onChange={keepRating => onEdit({ keepRating })}
-          />
+          <ChipRow wraps label="Rating to keep">
+            <Chip
+              icon="star"
+              label={`Keep my ${conflict.stored}`}
+              isSelected={conflict.kept === 'stored'}
+              onPress={() => onEdit({ keepRating: 'stored' })}
+            />
+            <Chip
+              icon="star"
+              label={`Take the imported ${conflict.imported}`}
+              isSelected={conflict.kept === 'imported'}
+              onPress={() => onEdit({ keepRating: 'imported' })}
+            />
+          </ChipRow>
         )}
         {row.isSaved && (
           <AppText variant="small" tone="soft">

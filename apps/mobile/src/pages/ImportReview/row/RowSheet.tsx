@@ -100,7 +100,7 @@ function RowEditor({ row, detail, review, onEdited }: Props & { row: ImportRow }
       {view === 'row' && (
         <>
           {isMatched ? (
-            <MatchedFields row={row} onEdit={edit} />
+            <MatchedFields row={row} isBusy={editRow.isPending} onEdit={edit} />
           ) : (
             <AppText variant="small" tone="soft" style={tw`px-md`}>
               {describeRow(row)}
@@ -108,7 +108,7 @@ function RowEditor({ row, detail, review, onEdited }: Props & { row: ImportRow }
           )}
           {!row.isSaved && <Candidates {...choice} />}
           {!row.isSaved && (
-            <View style={tw`gap-sm px-md`}>
+            <View style={tw`gap-sm px-md pt-md`}>
               <View style={tw`flex-row gap-sm`}>
                 <Button
                   isSmall
