@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { availabilityApi } from '@twinpicks/core';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { catalogState, titleAliases } from '../catalog/tables';
 import { FIXED_TITLES, makeTitle } from '../testing/titles';
 import { useTestServer } from '../testing/use-test-server';
 import { offersFor, streamingTitleIds } from './read-offers';
@@ -62,6 +63,17 @@ describe("a title's offers", () => {
   it('are found by IMDb id, and never for a book', async () => {
     expect(await listed('movie:550')).toEqual([['Disney+', 'stream', true]]);
     expect(await listed('book:1')).toEqual([]);
+  });
+
+  it('are stored and read under an alias too', async () => {
+    await server.services.db
+      .insert(titleAliases)
+      .values({ alias: 'movie:old', titleId: 'movie:3', revision: 2 });
+    await server.services.db.update(catalogState).set({ revision: 2 });
+    await server.catalog.refresh();
+    await load(rows('movie:old,UK,NOW,rent'));
+    expect(await listed('movie:3')).toEqual([['NOW', 'rent', false]]);
+    expect(await read('movie:old')).toEqual(await read('movie:3'));
   });
 
   it('age from the check, however often the file is read again', async () => {

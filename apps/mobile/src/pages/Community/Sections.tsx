@@ -16,7 +16,7 @@ export function Sections({ figures }: { figures: Loaded<CommunityFigures> }): Re
     <>
       <RetryBanner error={error} onRetry={refetch} style={tw`mx-md`} />
       {data?.hasSamples && (
-        <Banner message="Sample figures, from the demo's sample accounts." style={tw`mx-md`} />
+        <Banner message="Sample figures, made up for the demo." style={tw`mx-md`} />
       )}
       {COMMUNITY_SECTIONS.map(name => {
         const { waitingFor, ...wording } = SECTION_WORDING[name];
@@ -30,8 +30,8 @@ export function Sections({ figures }: { figures: Loaded<CommunityFigures> }): Re
         );
       })}
       <AppText variant="caption" tone="soft" style={tw`px-md`}>
-        Counted every night from ratings that aren’t private.
-        {data?.computedAt && ` Updated ${timeAgo(data.computedAt)}.`}
+        Your ratings count here every night, unless they’re private.
+        {data?.computedAt && `\nUpdated ${timeAgo(data.computedAt)}.`}
       </AppText>
     </>
   );

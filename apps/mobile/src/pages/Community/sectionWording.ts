@@ -6,7 +6,6 @@ import {
   type CommunitySection,
   type CommunityStat,
 } from '@twinpicks/core';
-import { countOf } from '@/utils/wording';
 
 interface SectionWording {
   title: string;
@@ -30,16 +29,15 @@ export const SECTION_WORDING: Record<CommunitySection, SectionWording> = {
   },
   heatingUp: {
     title: 'Heating Up',
-    detail: 'The biggest risers since last week',
+    detail: 'The most places risen since last week',
     waitingFor: one =>
       `Waiting for a ${one} with ${FEW} ratings to rise from one week to the next.`,
-    captionOf: ({ deltaRank }) => `up ${countOf(deltaRank, 'place')}`,
+    captionOf: ({ deltaRank }) => `up ${deltaRank.toLocaleString('en')}`,
   },
   mostDebated: {
     title: 'Most Debated',
     detail: 'Where opinions divide',
-    waitingFor: one =>
-      `Waiting for a ${one} that ${MIN_RATINGS_FOR_DEBATE} people rate and disagree on.`,
+    waitingFor: one => `Waiting for a ${one} that ${MIN_RATINGS_FOR_DEBATE} people disagree on.`,
     captionOf: ({ ratingStdDev }) => `spread ±${ratingStdDev.toFixed(1)}`,
   },
 };

@@ -20,7 +20,7 @@ export function Benefits({ membership }: { membership: Membership }): ReactEleme
           {membership.user.isMember ? "You're a member" : 'Become a member'}
         </AppText>
         <AppText tone="soft">
-          {standing(membership) ?? 'Two more ways to choose. Everything else stays free.'}
+          {standing(membership) ?? 'Two extras. Everything else stays free.'}
         </AppText>
       </View>
       <Panel isFlush style={tw`py-xs`}>

@@ -1,7 +1,7 @@
 import type { Membership, MembershipTier } from '@twinpicks/core';
 import { useState, type ReactElement } from 'react';
 import {
-  AppText,
+  Banner,
   Button,
   ErrorState,
   PinnedAction,
@@ -45,32 +45,25 @@ export function MembershipPage(): ReactElement {
   const { tiers, subscription, takesPayment } = membership;
   const tier = tiers.find(({ id }) => id === (chosenId ?? subscription?.tierId)) ?? tiers[0];
   const label = tier && purchaseLabel(membership, tier);
-  const paymentNote = !takesPayment && (
-    <AppText variant="small" tone="soft" isCentred>
-      No payment is taken: this server has no billing.
-    </AppText>
-  );
   const footer = label && (
     <PinnedAction
       label={label}
       onPress={() => purchase(tier.id)}
       isBusy={underWay === 'purchase'}
       isDisabled={underWay !== undefined}
-    >
-      {paymentNote}
-    </PinnedAction>
+    />
   );
   return (
     <Screen title="Membership" footer={footer} onRefresh={refetch}>
       <RetryBanner error={error} onRetry={refetch} />
       <Benefits membership={membership} />
+      {!takesPayment && <Banner message="No payment is taken, now or on renewal." />}
       <TierPicker
         tiers={tiers}
         chosenId={tier?.id}
         currentId={subscription?.tierId}
         onChoose={setChosenId}
       />
-      {!footer && paymentNote}
       {subscription?.renews && (
         <Button
           isSmall
