@@ -251,3 +251,27 @@ test('the run of questions carries on past the rows that were loaded', async ({ 
   await expect(chip(page, '2 ignored')).toBeVisible();
   expect(await user.allMarks()).toEqual([]);
 });
+
+test('dates that decide a rating are asked about, and a saved import is matched again and deleted', async ({
+  page,
+  user,
+}) => {
+  const heat = await findTitle(user, 'Heat');
+  await upload(
+    page,
+    'diary.csv',
+    `${RATINGS},Rewatch,Tags,Watched Date\n03/04/2021,Heat,1995,,3,,,03/04/2021\n04/03/2021,Heat,1995,,5,,,04/03/2021\n05/05/2021,Qzx Home Video,2011,,3,,,05/05/2021\n`,
+  );
+  await button(page, 'Say how dates are written').click();
+  await chip(page, 'Day first').click();
+  await button(page, 'Done').click();
+  await save(page, 'Save 1 title');
+
+  await row(page, /^Match again/).click();
+  await expect(page.getByText('No new matches yet.')).toBeVisible();
+  await button(page, 'Delete this import').click();
+  await button(page, 'Delete import').click();
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  await expect(row(page, /^diary.csv/)).toBeHidden();
+  expect(await marksOf(user)).toEqual({ [heat.id]: ['watched', 6] });
+});

@@ -113,3 +113,13 @@ test('a title in the library opens and is rated with the API out of reach, after
   await expect(page.getByText(book.synopsis)).toBeVisible();
   await expect.poll(() => user.allMarks()).toMatchObject([{ rating: 7 }]);
 });
+
+test('a sheet that is taller than the screen scrolls to its end', async ({ page, user }) => {
+  await page.setViewportSize({ width: 360, height: 360 });
+  await page.goto(`/app/title/${(await findTitle(user, 'Heat')).id}`);
+  await button(page, 'Mark or rate').click();
+  await page.getByRole('radio', { name: 'Watchlist' }).hover();
+  await expect(button(page, 'Done')).not.toBeInViewport();
+  await page.mouse.wheel(0, 600);
+  await expect(button(page, 'Done')).toBeInViewport({ ratio: 1 });
+});

@@ -33,7 +33,7 @@ export function ImportPage(): ReactElement {
         </AppText>
         <AppText variant="small" tone="soft">
           Choose a Letterboxd export, as the whole ZIP or one CSV; a CSV from IMDb, Criticker,
-          Goodreads or StoryGraph; or any CSV with a title column. Up to {MAX_MEGABYTES} MB.
+          Goodreads or StoryGraph; or any CSV with a title column. Up to {MAX_MEGABYTES}&nbsp;MB.
         </AppText>
         <AppText variant="small">
           Nothing is saved until you have seen it, and you can undo it.
