@@ -6,14 +6,16 @@ import { lockCatalog, readChanges, readRevision, writeChanges, type Changes } fr
 
 const NO_NAMES: string[] = [];
 
+type Listener = (title: CatalogTitle) => void;
+
 /** The database's public titles in memory, as of one revision. */
 export class Mirror {
   /** In no order. A title keeps its object for good, since cached libraries point at it. */
   readonly titles: CatalogTitle[] = [];
   /** Whoever lists titles by type takes the types out of here. */
   readonly changedTypes = new Set<MediaType>();
-  /** Told of each title that is read, which is each that another writer stored. */
-  readonly listeners = new Set<(title: CatalogTitle) => void>();
+  /** Told of each title that another writer stores, in this process or elsewhere. */
+  readonly listeners = new Set<Listener>();
   revision = -1;
 
   private readonly byId = new Map<string, CatalogTitle>();
@@ -37,7 +39,7 @@ export class Mirror {
   }
 
   /** Stores what `plan` returns. It runs with the mirror current and every other writer waiting. */
-  write(plan: () => Changes): Promise<void> {
+  write(plan: () => Changes, writer: Listener): Promise<void> {
     return this.inTurn(async () => {
       const written = await this.db.transaction(async tx => {
         await this.readUpTo(tx, await lockCatalog(tx));
@@ -46,21 +48,19 @@ export class Mirror {
         await writeChanges(tx, changes, this.revision + 1);
         return changes;
       });
-      if (written) this.applyNext(written);
+      if (written) this.applyNext(written, writer);
       await yieldToRequests();
     });
   }
 
   private async readUpTo(db: Database, latest: number): Promise<void> {
     while (this.revision < latest) {
-      const changes = await readChanges(db, this.revision + 1);
-      this.applyNext(changes);
-      for (const listener of this.listeners) changes.titles.forEach(listener);
+      this.applyNext(await readChanges(db, this.revision + 1));
       await yieldToRequests();
     }
   }
 
-  private applyNext({ titles, aliases }: Changes): void {
+  private applyNext({ titles, aliases }: Changes, writer?: Listener): void {
     for (const title of titles) {
       this.shareLists(title);
       const held = this.byId.get(title.id);
@@ -73,6 +73,7 @@ export class Mirror {
     }
     for (const { alias, titleId } of aliases) this.aliases.set(alias, titleId);
     this.revision++;
+    for (const listener of this.listeners) if (listener !== writer) titles.forEach(listener);
   }
 
   /** Equal lists become one array, to save memory. */

@@ -137,6 +137,16 @@ it('stores a work once when two servers load it at once, and a third picks it up
   });
 });
 
+it('stores a work once when one server runs two loads at once', async () => {
+  const { services } = await start();
+  const load = id => {
+    const folder = scratchFolder({ 'a.jsonl': [line(id, 'Reel', { creators: ['A B'] })] });
+    return loadCatalog(services, { format: 'jsonl', paths: [folder] });
+  };
+  await Promise.all([load('movie:a'), load('movie:b')]);
+  expect(services.catalog.get('movie:a')).toBe(services.catalog.get('movie:b'));
+});
+
 it('loads every line of the starter, once, when two servers start together', async () => {
   const server = await start({ titles: [] });
   const both = [otherServer(server), otherServer(server)];

@@ -15,7 +15,7 @@ export async function storeSource(
 ): Promise<LoadCounts> {
   const merger = new Merger(mirror, options);
   const store = (batch: CatalogTitle[], isFinal = false): Promise<void> =>
-    mirror.write(() => merger.plan(batch, isFinal));
+    mirror.write(() => merger.plan(batch, isFinal), merger.notice);
   await mirror.catchUp();
   mirror.listeners.add(merger.notice);
   try {
