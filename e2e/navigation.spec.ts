@@ -1,4 +1,4 @@
-import { checkScreen, expect, findTitle, test } from './support';
+import { button, checkScreen, expect, findTitle, test } from './support';
 
 test("tabs and pages have addresses, and the browser's back and reload keep to them", async ({
   page,
@@ -16,7 +16,7 @@ test("tabs and pages have addresses, and the browser's back and reload keep to t
 
   await page.goto('/app/settings');
   await expect(page.getByRole('button', { name: `Username ${user.username}` })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Hub' })).toHaveAttribute('aria-selected', 'true');
 });
 
