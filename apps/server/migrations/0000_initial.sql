@@ -147,6 +147,57 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "import_changes" (
+	"import_id" uuid NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "import_changes_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"packed" text NOT NULL,
+	CONSTRAINT "import_changes_import_id_position_pk" PRIMARY KEY("import_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "import_parts" (
+	"import_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"packed" text NOT NULL,
+	CONSTRAINT "import_parts_import_id_position_pk" PRIMARY KEY("import_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "import_rows" (
+	"import_id" uuid NOT NULL,
+	"id" integer NOT NULL,
+	"status" text NOT NULL,
+	"title_id" text,
+	"revision" integer NOT NULL,
+	"facts" json NOT NULL,
+	"edits" json NOT NULL,
+	"details" json NOT NULL,
+	CONSTRAINT "import_rows_import_id_id_pk" PRIMARY KEY("import_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"message" text,
+	"format" text NOT NULL,
+	"file_name" text,
+	"media_type" text NOT NULL,
+	"records" integer NOT NULL,
+	"counts" json NOT NULL,
+	"assumptions" json NOT NULL,
+	"date_order" text,
+	"lists" json NOT NULL,
+	"files" json NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"run" integer DEFAULT 0 NOT NULL,
+	"worked_at" timestamp (3) with time zone NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"saved_revision" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"saved_at" timestamp (3) with time zone,
+	"undone_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "nightly_runs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"night" date NOT NULL
@@ -241,6 +292,10 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_user_a_users_id_fk" FOREIGN KEY ("user_a") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_user_b_users_id_fk" FOREIGN KEY ("user_b") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_changes" ADD CONSTRAINT "import_changes_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_parts" ADD CONSTRAINT "import_parts_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_rows" ADD CONSTRAINT "import_rows_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_edits" ADD CONSTRAINT "applied_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marks" ADD CONSTRAINT "marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "list_items" ADD CONSTRAINT "list_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -264,6 +319,9 @@ CREATE INDEX "community_by_rise" ON "community_stats" USING btree ("week","media
 CREATE INDEX "community_by_spread" ON "community_stats" USING btree ("week","media_type","rating_std_dev");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_user_b" ON "friendships" USING btree ("user_b");--> statement-breakpoint
+CREATE INDEX "import_rows_status" ON "import_rows" USING btree ("import_id","status","id");--> statement-breakpoint
+CREATE INDEX "import_rows_changed" ON "import_rows" USING btree ("import_id","revision") WHERE "import_rows"."revision" > 0;--> statement-breakpoint
+CREATE INDEX "imports_user" ON "imports" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "marks_changes" ON "marks" USING btree ("user_id","version","title_id");--> statement-breakpoint
 CREATE INDEX "list_items_order" ON "list_items" USING btree ("user_id","list_id","position","title_id" collate "C") WHERE "list_items"."removed_at" is null;--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
