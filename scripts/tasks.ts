@@ -44,6 +44,8 @@ const tasks: Record<string, () => Promise<void> | void> = {
     await build();
     await runTests();
   },
+  'test:postgres': () => runTool(['tsx', 'scripts/test-postgres.ts']),
+  'test:package': () => runTool(['tsx', 'scripts/test-package.ts', ...args]),
   async bench() {
     await buildServer();
     runTool(['tsx', 'bench/run.ts', ...args]);

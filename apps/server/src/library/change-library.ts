@@ -4,7 +4,7 @@ import { users } from '../accounts/tables';
 import { MINUTE } from '../clock';
 import { queryRows, type Database } from '../db/database';
 import { signedOut } from '../http/errors';
-import type { RateLimit } from '../limits/rate-limiter';
+import { refuseIfOver, type RateLimit, type Usage } from '../limits/rate-limiter';
 import type { Services } from '../services';
 import type { LibraryWriter } from './mark-rows';
 import { appliedEdits } from './tables';
@@ -47,12 +47,14 @@ export function applyOnce<Reply>(
 ): Promise<Reply> {
   return changeLibrary(db, userId, async writer => {
     const { tx } = writer;
-    await limiter.spend(EDITS, userId, tx);
-    const earlier = await queryRows(
+    const [found] = await queryRows<Usage & { isRepeat: boolean }>(
       tx,
-      sql`select 1 from ${appliedEdits} where user_id = ${userId} and op_id = ${opId}`,
+      sql`with usage as (${limiter.counting(EDITS, userId)})
+          select *, exists(select from ${appliedEdits} where user_id = ${userId} and op_id = ${opId})
+            as "isRepeat" from usage`,
     );
-    if (earlier.length) return edit.repeat(tx);
+    refuseIfOver(EDITS, found!);
+    if (found!.isRepeat) return edit.repeat(tx);
     const now = clock.now();
     const time = new Date(Math.max(0, Math.min(Date.parse(at), now.getTime())));
     const { reply, change } = await edit.apply(writer, time.toISOString());

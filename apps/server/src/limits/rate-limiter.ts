@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { eq, lte, sql } from 'drizzle-orm';
+import { eq, lte, sql, type SQL } from 'drizzle-orm';
 import { fromNow, MINUTE, type Clock } from '../clock';
 import { queryRows, type Database } from '../db/database';
 import { HttpError } from '../http/errors';
@@ -15,7 +15,14 @@ export interface RateLimit {
 const keyOf = (limit: RateLimit, subject: string): string =>
   hash('sha256', `${limit.name}\n${subject}`, 'base64url');
 
-function refusal({ name }: RateLimit, waitMs: number): HttpError {
+export interface Usage {
+  count: number;
+  /** Until the window ends. */
+  waitMs: number;
+}
+
+export function refuseIfOver({ name, max }: RateLimit, { count, waitMs }: Usage): void {
+  if (count <= max) return;
   const minutes = Math.ceil(waitMs / MINUTE);
   const wait =
     minutes > 90
@@ -24,7 +31,7 @@ function refusal({ name }: RateLimit, waitMs: number): HttpError {
         ? `${minutes} minutes`
         : 'a minute';
   const message = `Too many ${name}. Try again in ${wait}.`;
-  return new HttpError(429, 'rate_limited', message, Math.ceil(waitMs / 1000));
+  throw new HttpError(429, 'rate_limited', message, Math.ceil(waitMs / 1000));
 }
 
 /** Fixed windows, counted in the database so that all servers share them. */
@@ -36,17 +43,19 @@ export class RateLimiter {
 
   /** Counts one use, and throws a 429 past the limit. Pass the transaction when inside one. */
   async spend(limit: RateLimit, subject: string, db: Database = this.db): Promise<void> {
+    const [usage] = await queryRows<Usage>(db, this.counting(limit, subject));
+    refuseIfOver(limit, usage!);
+  }
+
+  /** The statement that counts one use and returns its `Usage`, to run as part of a larger one. */
+  counting(limit: RateLimit, subject: string): SQL {
     const now = this.clock.now().toISOString();
     const endsAt = fromNow(this.clock, limit.windowMs).toISOString();
-    const [window] = await queryRows<{ count: number; wait: number }>(
-      db,
-      sql`insert into ${rateWindows} as held values (${keyOf(limit, subject)}, 1, ${endsAt})
-          on conflict (key) do update set
-            count = case when held.ends_at > ${now} then held.count + 1 else 1 end,
-            ends_at = case when held.ends_at > ${now} then held.ends_at else excluded.ends_at end
-          returning count, (extract(epoch from ends_at - ${now}) * 1000)::float8 as wait`,
-    );
-    if (window!.count > limit.max) throw refusal(limit, window!.wait);
+    return sql`insert into ${rateWindows} as held values (${keyOf(limit, subject)}, 1, ${endsAt})
+      on conflict (key) do update set
+        count = case when held.ends_at > ${now} then held.count + 1 else 1 end,
+        ends_at = case when held.ends_at > ${now} then held.ends_at else excluded.ends_at end
+      returning count, (extract(epoch from ends_at - ${now}) * 1000)::float8 as "waitMs"`;
   }
 
   /** Gives back a use that came to nothing through no fault of the caller's. */
