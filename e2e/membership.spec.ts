@@ -9,12 +9,15 @@ test('a membership is bought once, changed, cancelled and restored', async ({ pa
   await page.getByRole('radio', { name: /^Feature/ }).click();
   await checkScreen(page, 'membership');
 
+  let purchases = 0;
+  page.on('request', request => (purchases += Number(request.url().endsWith('/purchase'))));
   await button(page, 'Join for £4.99 a month').dblclick();
   await expect(page.getByRole('heading', { name: "You're a member" })).toBeVisible();
   const { memberUntil } = await user.call(accountsApi.me);
   expect(Date.parse(memberUntil!) - Date.now()).toBeLessThan(32 * 86_400_000);
   await expect(page.getByText(/^Renews on/)).toBeVisible();
   await checkScreen(page, 'membership-member');
+  expect(purchases).toBe(1);
 
   await page.getByRole('radio', { name: /^Premiere/ }).click();
   await button(page, 'Switch to £9.99 a month').click();

@@ -12,6 +12,7 @@ import { beforeAll, expect, it } from 'vitest';
 import { users } from '../accounts/tables';
 import { loadConfiguredCatalog } from '../catalog';
 import { CIRCLES } from '../circles/shipped';
+import { DAY } from '../clock';
 import { useTestServer } from '../testing/use-test-server';
 import { addCommunitySamples } from './community-samples';
 import { addSampleOffers } from './offer-samples';
@@ -20,6 +21,9 @@ const server = useTestServer({ loadCatalog: loadConfiguredCatalog });
 let viewer;
 
 beforeAll(async () => {
+  // As when the demo is started again some weeks later.
+  await addCommunitySamples(server.services);
+  server.clock.advance(20 * DAY);
   await addCommunitySamples(server.services);
   await addSampleOffers(server.services);
   await server.services.nightly.runNow('community');

@@ -1,5 +1,5 @@
 import { membershipApi, type Membership } from '@twinpicks/core';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useApiMutation, useApiQuery, type Loaded } from '@/hooks/api';
 import { confirm, toast } from '@/store/overlays';
 import { refreshLibraryQueries } from '@/store/queryClient';
@@ -45,10 +45,18 @@ export function useMembership(): MembershipControls {
     }),
   };
 
+  // A second tap can arrive before the button is drawn as busy.
+  const isBuying = useRef(false);
+
   return {
     query,
     underWay: (Object.keys(changes) as Change[]).find(name => changes[name].isPending),
-    purchase: tierId => changes.purchase.mutate({ body: { tierId } }),
+    purchase(tierId) {
+      if (isBuying.current) return;
+      isBuying.current = true;
+      const onSettled = (): void => void (isBuying.current = false);
+      changes.purchase.mutate({ body: { tierId } }, { onSettled });
+    },
     restore: () => changes.restore.mutate({}),
     async cancel() {
       const until = data?.subscription?.activeUntil;
