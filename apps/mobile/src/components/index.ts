@@ -27,6 +27,7 @@ export * from './marks/catalogCard';
 export * from './marks/MarkSheet';
 export * from './marks/stateIcons';
 export * from './overlays/Overlays';
+export * from './overlays/ReportSheet';
 export * from './overlays/Sheet';
 export * from './poster/Poster';
 export * from './titles/PosterCard';

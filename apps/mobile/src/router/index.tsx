@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFreshUser } from '@/hooks/useFreshUser';
 import { useNotificationSetup } from '@/hooks/useNotificationSetup';
+import { useShareAlerts } from '@/hooks/useShares';
 import { OnboardingPage } from '@/pages/Onboarding';
 import { SignInPage } from '@/pages/SignIn';
 import { SignInLinkPage } from '@/pages/SignInLink';
@@ -24,6 +25,7 @@ function SignedIn(): ReactElement {
   const hasLinkWaiting = useLinkStore(state => stateOfPath(state.pendingPath) !== undefined);
   useFreshUser();
   useNotificationSetup();
+  useShareAlerts();
   return (
     <>
       <LibraryRuntime />

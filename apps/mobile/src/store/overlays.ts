@@ -38,6 +38,16 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise(resolve => useOverlayStore.setState({ question: { ...question, resolve } }));
 }
 
+/** Asks before typed text is thrown away. */
+export async function mayDiscard(text: string): Promise<boolean> {
+  const question = {
+    title: 'Discard what you wrote?',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep writing',
+  };
+  return !text.trim() || confirm(question);
+}
+
 export function answerQuestion(isConfirmed: boolean): void {
   useOverlayStore.getState().question?.resolve(isConfirmed);
   useOverlayStore.setState({ question: null });
