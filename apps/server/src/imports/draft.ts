@@ -17,7 +17,9 @@ export interface Draft {
   warning?: string;
   /** From this app's export: the title's id there, and whether the user had added it. */
   exported?: { titleId: string; isOwn: boolean };
-  /** The input holds another title of this name and year, so only the user can tell them apart. */
+  /** Letterboxd's link to the film. Two links are two films. */
+  link?: string;
+  /** The input holds another film that could be taken for this one, so the user is asked. */
   hasNamesake?: true;
 }
 
@@ -29,12 +31,13 @@ export function absorbDraft(draft: Draft, repeat: Draft): void {
   for (const fact of repeat.facts) draft.facts.push(fact);
   draft.sources.push(...repeat.sources.slice(0, MAX_ROW_SOURCES - draft.sources.length));
   draft.warning ??= repeat.warning;
+  draft.link ??= repeat.link;
 }
 
 /** One line of bounded length that the database can store. */
 export function tidyText(text: string): string {
   return text
-    .replace(/[\s\p{Cc}]{2,}|\p{Cc}/gu, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .slice(0, MAX_IMPORT_NAME_LENGTH)
     .toWellFormed();

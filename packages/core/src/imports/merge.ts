@@ -104,11 +104,11 @@ export function mergeImportRows(
     ratedOn: agreed('ratedOn'),
     watchedOn: agreed('watchedOn'),
   });
-  const after =
-    settled.after.rating === rating ? settled.after : { ...settled.after, rating, ratedAt: null };
+  const after = { ...settled.after, rating };
+  if (settled.after.rating !== rating) after.ratedAt = rating === mark.rating ? mark.ratedAt : null;
   return {
     claim: settled.claim,
-    after,
+    after: settled.after === mark && rating === mark.rating ? mark : after,
     effect: effectOf(mark, after),
     conflict: first.conflict,
     needsDateOrder: rating !== second.after.rating,

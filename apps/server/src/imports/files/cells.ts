@@ -30,7 +30,9 @@ export function readRating(cell: string): WrittenRating | null {
     return { value, scale: [...text].length > 5 ? 10 : 5 };
   }
   const [, number, half, outOf, unit] =
-    /^\+?(\d*\.?\d+)(½)?(?:(?:\/|outof|of)(\d+)(?:stars?)?|(%|stars?|[★⭐]))?$/u.exec(text) ?? [];
+    /^\+?(\d*\.?\d+(?:e[+-]?\d\d?)?)(½)?(?:(?:\/|outof|of)(\d+)(?:stars?)?|(%|stars?|[★⭐]))?$/u.exec(
+      text,
+    ) ?? [];
   if (!number) return null;
   const value = Number(number) + (half ? 0.5 : 0);
   const scale = outOf ? Number(outOf) : unit ? (unit === '%' ? 100 : 5) : undefined;
@@ -69,6 +71,9 @@ export function readKind(cell: string): TitleKind | undefined {
   const text = foldText(cell);
   return KIND_WORDS.find(([pattern]) => pattern.test(text))?.[1];
 }
+
+export const readNumericId = (cell: string): string | undefined =>
+  /^\d+(?=([.,]0+)?$)/.exec(cell)?.[0];
 
 /** Goodreads wraps it as ="0440238145", and a spreadsheet drops its leading zeros. */
 export function readIsbn(cell: string): string | undefined {

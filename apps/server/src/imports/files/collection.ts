@@ -24,7 +24,7 @@ export class Collection {
   records = 0;
   readonly lists: ImportedList[] = [];
   private readonly drafts: Draft[] = [];
-  private readonly byKey = new Map<string, { draft: Draft; link?: string }[]>();
+  private readonly byKey = new Map<string, Draft[]>();
   private readonly groups = new Map<string, StateGroup>();
   private readonly bareRatings: number[] = [];
 
@@ -40,7 +40,7 @@ export class Collection {
     return this.lists.at(-1)!;
   }
 
-  add({ draft, link, group, place }: ReadRecord, list?: ImportedList): void {
+  add({ draft, group, place }: ReadRecord, list?: ImportedList): void {
     if (++this.records > MAX_IMPORT_RECORDS) {
       const limit = MAX_IMPORT_RECORDS.toLocaleString('en');
       throw new UnreadableUpload(`It is too large: the limit is ${limit} records. Split it up.`);
@@ -52,7 +52,7 @@ export class Collection {
     if (fact.bareRating) this.bareRatings.push(fact.bareRating);
     if (group) fact.group = this.register(group);
     if (draft.verdict) this.drafts.push(draft);
-    else this.join(draft, link);
+    else this.join(draft);
   }
 
   private register(group: StateGroup): string {
@@ -62,24 +62,16 @@ export class Collection {
     return kept.group;
   }
 
-  private join(draft: Draft, link: string | undefined): void {
+  private join(draft: Draft): void {
     const key = draft.exported?.titleId ?? queryKey(draft.query);
-    const namesakes = this.byKey.get(key);
-    if (!namesakes) {
-      this.byKey.set(key, [{ draft, link }]);
-      this.drafts.push(draft);
-      return;
-    }
-    // Two links are two films. A diary entry has none, so it then needs a row of its own.
+    const namesakes = this.byKey.get(key) ?? [];
     const [first] = namesakes;
-    const isOneFilm = namesakes.length === 1 && (!link || !first!.link);
-    const same = isOneFilm ? first : namesakes.slice(0, MOST_NAMESAKES).find(o => o.link === link);
-    if (same) {
-      same.link ??= link;
-      return absorbDraft(same.draft, draft);
-    }
-    first!.draft.hasNamesake = draft.hasNamesake = true;
-    namesakes.push({ draft, link });
+    // A diary entry has no film link, so among namesakes it needs a row of its own.
+    const isOneFilm = namesakes.length === 1 && (!draft.link || !first!.link);
+    const same = isOneFilm ? first : namesakes.find(({ link }) => link === draft.link);
+    if (same) return absorbDraft(same, draft);
+    if (first) first.hasNamesake = draft.hasNamesake = true;
+    if (namesakes.length < MOST_NAMESAKES) this.byKey.set(key, [...namesakes, draft]);
     this.drafts.push(draft);
   }
 

@@ -20,8 +20,6 @@ const SET_ASIDE = {
 
 export interface ReadRecord {
   draft: Draft;
-  /** Letterboxd's link to the film, which tells namesakes of one year apart. */
-  link?: string;
   group?: StateGroup;
   listName?: string;
   place?: number;
@@ -67,8 +65,8 @@ export class RecordReader {
     } else if (!query.names[0] && !query.ids) {
       draft.verdict = { status: 'ignored', reason: 'This line has no title.' };
     }
-    const link = /boxd\.it\/(\w+)/.exec(this.cell('link'))?.[1];
-    return { draft, link, group, listName: this.cell('list'), place: Number(this.cell('place')) };
+    draft.link = /boxd\.it\/(\w+)/.exec(this.cell('link'))?.[1];
+    return { draft, group, listName: this.cell('list'), place: Number(this.cell('place')) };
   }
 
   private cell(field: Field): string {
@@ -101,12 +99,14 @@ export class RecordReader {
     const originalName = this.cell('originalName');
     if (originalName && originalName !== query.names[0]) query.names.push(originalName);
     const creators = this.cell('creator');
-    if (creators)
-      query.creators = creators.split(format === OWN_FORMAT ? '; ' : /\s*[,;]\s*/, MOST_CREATORS);
+    const separator = format === OWN_FORMAT ? '; ' : /\s*[,;]\s*/;
+    // A title of the user's own has one creator, whatever its text holds.
+    if (creators && this.cell('isOwn')) query.creators = [creators];
+    else if (creators) query.creators = creators.split(separator, MOST_CREATORS);
     const ids: OutsideIds = {
       imdb: /\btt\d{7,10}\b/i.exec(this.cell('imdb'))?.[0].toLowerCase(),
-      tmdb: /^\d+$/.exec(this.cell('tmdb'))?.[0],
-      goodreads: /^\d+$/.exec(this.cell('goodreads'))?.[0],
+      tmdb: cells.readNumericId(this.cell('tmdb')),
+      goodreads: cells.readNumericId(this.cell('goodreads')),
       isbn: cells.readIsbn(this.cell('isbn')) ?? cells.readIsbn(this.cell('isbn10')),
     };
     if (Object.values(ids).some(Boolean)) query.ids = ids;

@@ -26,6 +26,13 @@ function countLines(text: string, from: number, to: number): number {
   return count;
 }
 
+/** Papa takes a quote after a space for text, which would split `Heat, "I, Tonya"` in three. */
+function readPadded(record: string, delimiter: string): string[] | null {
+  const tight = record.replaceAll(`${delimiter} "`, `${delimiter}"`);
+  const { data, errors } = Papa.parse<string[]>(tight, { delimiter, newline: '\n' });
+  return errors.length ? null : data[0]!;
+}
+
 /** A quote that is never closed would swallow the lines after it, so reading resumes there. */
 function forEachRecord(
   body: string,
@@ -58,7 +65,11 @@ function forEachRecord(
           rest = text.slice(end);
           return parser.abort();
         }
-        if (cells.some(cell => cell.trim())) visit({ line, cells, hasBrokenQuote: false });
+        if (cells.some(cell => cell.trim())) {
+          const isPadded = cells.some(cell => cell.startsWith(' "'));
+          const read = isPadded ? readPadded(text.slice(start, meta.cursor), delimiter) : null;
+          visit({ line, cells: read ?? cells, hasBrokenQuote: false });
+        }
         line += countLines(text, start, meta.cursor);
         start = meta.cursor;
       },

@@ -6,29 +6,34 @@ import { unpack } from '../packing';
 import { readPaste, type PastedLine } from '../paste';
 import { importParts, importRows, type StoredImport } from '../tables';
 import { NO_COUNTS } from './counts';
-import type { RowMatch, RowMatcher } from './row-matcher';
+import type { MatchedDraft, RowMatch, RowMatcher } from './row-matcher';
 import type { Run } from './run';
 import { writeRows, type StoredRow } from './stored-row';
 
 const ROWS_A_WRITE = 400;
 const SHARE_OF_MATCHING = 0.5;
 
-type MatchedDraft = RowMatch & { draft: Draft };
+const areTwoFilms = (one: Draft, other: Draft): boolean =>
+  !!one.link && !!other.link && one.link !== other.link && one.query.year !== other.query.year;
 
 /** The review's rows as they are found, with the repeats of a title folded into its first. */
 class RowList {
   readonly rows: MatchedDraft[] = [];
   records = 0;
-  private readonly byKey = new Map<string, Draft>();
+  private readonly byKey = new Map<string, MatchedDraft>();
+
+  constructor(private readonly matcher: RowMatcher) {}
 
   /** Rows that are not matched are folded where their `spelling` is the same. */
   add(draft: Draft, match: RowMatch, spelling?: string): void {
     this.records += draft.lines.length;
     const key = match.titleId ?? spelling;
-    const earlier = key && this.byKey.get(key);
-    if (earlier) return absorbDraft(earlier, draft);
-    if (key) this.byKey.set(key, draft);
-    this.rows.push({ draft, ...match });
+    const row = { draft, ...match };
+    const earlier = key ? this.byKey.get(key) : undefined;
+    if (earlier && !areTwoFilms(earlier.draft, draft)) return absorbDraft(earlier.draft, draft);
+    if (earlier) this.matcher.settleRivals(earlier, row);
+    if (key && !draft.hasNamesake) this.byKey.set(key, row);
+    this.rows.push(row);
   }
 }
 
@@ -68,7 +73,7 @@ async function* partsOf(db: Database, importId: string): AsyncGenerator<string> 
 /** Turns an import's stored parts into its rows. A restart begins it again. */
 export async function matchFirst(db: Database, run: Run, matcher: RowMatcher): Promise<void> {
   const found = run.started;
-  const list = new RowList();
+  const list = new RowList(matcher);
   let plainLines = 0;
   const addLine = (pasted: PastedLine): void => {
     const draft = draftOfLine(pasted, found);

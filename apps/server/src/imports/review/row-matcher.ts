@@ -10,9 +10,11 @@ export interface RowMatch {
   finding: Finding;
 }
 
+export type MatchedDraft = RowMatch & { draft: Draft };
+
 type Described = Omit<Draft, 'facts'>;
 
-const NAMESAKE_REASON = 'Your export has more than one film of this name and year.';
+const NAMESAKE_REASON = 'Your export has another film that could be this title.';
 
 const matchedTo = (titleId: string): RowMatch => ({
   titleId,
@@ -53,6 +55,15 @@ export class RowMatcher {
     return titleId
       ? { titleId, finding: { status: 'matched', reason: null, candidateIds } }
       : { titleId: null, finding: { status, reason, candidateIds } };
+  }
+
+  /** Of two films that were matched to one title, the one whose year fits less is asked about. */
+  settleRivals(first: MatchedDraft, second: MatchedDraft): void {
+    const year = this.catalog.get(first.titleId!)?.year ?? 0;
+    const distance = ({ draft }: MatchedDraft): number => Math.abs((draft.query.year ?? 0) - year);
+    const loser = distance(first) > distance(second) ? first : second;
+    loser.draft.hasNamesake = true;
+    Object.assign(loser, this.match(loser.draft));
   }
 
   private exportedTitle(draft: Described): string | undefined {
