@@ -5,7 +5,7 @@ import { storeTitles } from '../catalog/store-titles';
 import { readCustomLists } from '../lists/imported-lists';
 import { FIXED_TITLES, makeTitle } from '../testing/titles';
 import { useTestServer } from '../testing/use-test-server';
-import { allRows, RATINGS_HEADER, uploadForReview, zipOf } from './testing';
+import { allRows, RATINGS_HEADER, uploadForReview, whenMatched, zipOf } from './testing';
 
 const server = useTestServer({
   titles: [
@@ -133,6 +133,16 @@ test('an unmatched row of a saved import is matched once the catalogue has it', 
   });
   expect((await user.call(importsApi.save, { params })).saved).toMatchObject({ add: 1, keep: 0 });
   expect((await user.call(importsApi.undo, { params })).restored).toBe(2);
+});
+
+test('an import outlasts a catalogue that fails for a while', async () => {
+  const user = await server.signUp();
+  server.catalog.isFailing = true;
+  const { id, status } = await user
+    .call(importsApi.create, { query: { kind: 'csv' }, bytes: Buffer.from(THREE) })
+    .finally(() => (server.catalog.isFailing = false));
+  expect(status).toBe('parsing');
+  expect(await whenMatched(user, id)).toMatchObject({ status: 'review', counts: { matched: 2 } });
 });
 
 test('the export imports back to the same library', async () => {
