@@ -1,8 +1,19 @@
 import type { Person } from '@twinpicks/core';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users, type UserRow } from '../accounts/tables';
 import type { Database } from '../db/database';
 import { HttpError, invalid } from '../http/errors';
 import { hasUsername, type NamedUser } from './privacy';
+import { friendships } from './tables';
+
+/** The columns of a `Person`. */
+export const PERSON = { username: sql<string>`${users.username}`, isSample: users.isSample };
+
+/** Joins `friendships` on the pair of these two. */
+export function isPairOf(viewerId: string, personId: SQLWrapper): SQL {
+  return sql`${friendships.userA} = least(${viewerId}::uuid, ${personId})
+    and ${friendships.userB} = greatest(${viewerId}::uuid, ${personId})`;
+}
 
 /** Also the answer across a block, so that a block cannot be told from a deleted account. */
 export const nobodyNamed = (username: string): HttpError =>

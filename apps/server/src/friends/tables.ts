@@ -15,7 +15,7 @@ export const friendships = pgTable(
     isWithdrawn: boolean().notNull(),
     /** When the present request was first made. */
     createdAt: instant().notNull(),
-    /** The last decline, unfriending or block. An invite from before it makes no friendship. */
+    /** When a request or friendship was last declined or ended. An invite from before it only sends a request. */
     partedAt: instant(),
   },
   table => [

@@ -1,19 +1,25 @@
 import { z } from 'zod';
-import { usernameSchema } from '../accounts';
-import { defineEndpoint } from '../api';
-import { RELATIONS } from './friendship';
+import { defineEndpoint, pageOf, pageQuery } from '../api';
+import { mediaTypeSchema, titleParams, titleSchema } from '../catalog';
+import { SHARED_STATES } from './privacy';
+import {
+  comparedTitleSchema,
+  comparisonSchema,
+  hubComparisonSchema,
+  listedFriendSchema,
+  personSchema,
+  relatedPersonSchema,
+  twinSchema,
+  usernameParams,
+} from './shapes';
 
-export const MAX_FRIENDS = 1000;
+const friendMarkSchema = personSchema.extend({
+  state: z.enum(SHARED_STATES),
+  rating: z.number().nullable(),
+});
+export type FriendMark = z.infer<typeof friendMarkSchema>;
 
-export const usernameParams = z.object({ username: usernameSchema });
-
-/** All that a stranger learns of a person. */
-export const personSchema = z.object({ username: z.string(), isSample: z.boolean() });
-export type Person = z.infer<typeof personSchema>;
-
-const relatedPersonSchema = personSchema.extend({ relation: z.enum(RELATIONS) });
-export type RelatedPerson = z.infer<typeof relatedPersonSchema>;
-
+// No GET has a fixed word right after /friends/, since that word could be somebody's username.
 export const friendsApi = {
   request: defineEndpoint({
     method: 'POST',
@@ -49,5 +55,53 @@ export const friendsApi = {
     summary: 'End a friendship',
     params: usernameParams,
     response: relatedPersonSchema,
+  }),
+  list: defineEndpoint({
+    method: 'GET',
+    path: '/friends',
+    summary: 'List friends with their overall Twin scores, best first, and open requests',
+    response: z.object({
+      friends: z.array(listedFriendSchema),
+      incoming: z.array(personSchema),
+      outgoing: z.array(personSchema),
+    }),
+  }),
+  profile: defineEndpoint({
+    method: 'GET',
+    path: '/friends/:username',
+    summary: 'Read the Twin score with a friend',
+    params: usernameParams,
+    response: personSchema.extend({ twin: twinSchema }),
+  }),
+  comparison: defineEndpoint({
+    method: 'GET',
+    path: '/friends/:username/comparison',
+    summary: 'Compare one hub with a friend: the start of each list, and shared likings',
+    params: usernameParams,
+    query: z.object({ type: mediaTypeSchema }),
+    response: hubComparisonSchema,
+  }),
+  comparedTitles: defineEndpoint({
+    method: 'GET',
+    path: '/friends/:username/titles',
+    summary: 'Page through one list of the comparison',
+    params: usernameParams,
+    query: pageQuery.extend({ type: mediaTypeSchema, list: comparisonSchema.default('shared') }),
+    response: pageOf(comparedTitleSchema),
+  }),
+  unseenFeed: defineEndpoint({
+    method: 'GET',
+    path: '/friends/:username/feed',
+    summary: "Deal a friend's watched titles that the user has not marked, best known first",
+    params: usernameParams,
+    query: pageQuery.extend({ type: mediaTypeSchema }),
+    response: pageOf(titleSchema),
+  }),
+  marksOfTitle: defineEndpoint({
+    method: 'GET',
+    path: '/friend-marks/:titleId',
+    summary: "List friends' marks of one title, highest rating first",
+    params: titleParams,
+    response: z.object({ items: z.array(friendMarkSchema) }),
   }),
 };

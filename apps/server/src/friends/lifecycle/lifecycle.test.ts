@@ -1,8 +1,8 @@
 import { friendsApi } from '@twinpicks/core';
 import { expect, test } from 'vitest';
-import { useTestServer } from '../testing/use-test-server';
-import { requireFriend } from './privacy';
-import { makeFriends } from './testing';
+import { useTestServer } from '../../testing/use-test-server';
+import { requireFriend } from '../privacy';
+import { makeFriends } from '../testing';
 
 const server = useTestServer();
 

@@ -1,12 +1,12 @@
 import type { FriendAction, RelatedPerson, Relation } from '@twinpicks/core';
-import { DAY } from '../clock';
-import { HttpError } from '../http/errors';
-import type { RateLimit } from '../limits/rate-limiter';
-import { notify } from '../push/notify';
-import type { Services } from '../services';
+import { DAY } from '../../clock';
+import { HttpError } from '../../http/errors';
+import type { RateLimit } from '../../limits/rate-limiter';
+import { notify } from '../../push/notify';
+import type { Services } from '../../services';
 import { Pair } from './pair';
-import { nobodyNamed, toPerson } from './people';
-import type { NamedUser } from './privacy';
+import { nobodyNamed, toPerson } from '../people';
+import type { NamedUser } from '../privacy';
 
 /** Cancelling and asking again must not ring the other's phone each time. */
 const REQUEST_PUSHES: RateLimit = { name: 'request pushes', max: 1, windowMs: 7 * DAY };

@@ -1,11 +1,11 @@
 import { friendsApi, type FriendAction, type RelatedPerson } from '@twinpicks/core';
-import type { UserRow } from '../accounts/tables';
-import { DAY } from '../clock';
-import type { Router } from '../http/router';
-import type { RateLimit } from '../limits/rate-limiter';
-import type { Services } from '../services';
-import { actOnFriendship } from './lifecycle';
-import { requireNamed, requireOther } from './people';
+import type { UserRow } from '../../accounts/tables';
+import { DAY } from '../../clock';
+import type { Router } from '../../http/router';
+import type { RateLimit } from '../../limits/rate-limiter';
+import type { Services } from '../../services';
+import { actOnFriendship } from './change-pair';
+import { requireNamed, requireOther } from '../people';
 
 export const FRIEND_REQUESTS: RateLimit = { name: 'friend requests', max: 100, windowMs: DAY };
 

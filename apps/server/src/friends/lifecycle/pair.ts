@@ -6,12 +6,12 @@ import {
   type Relation,
 } from '@twinpicks/core';
 import { and, count, eq, inArray, sql } from 'drizzle-orm';
-import { users } from '../accounts/tables';
-import type { Database } from '../db/database';
-import { HttpError, notFound } from '../http/errors';
-import type { Services } from '../services';
-import { isFriendOf, isVisibleTo } from './privacy';
-import { friendships, type FriendshipRow } from './tables';
+import { users } from '../../accounts/tables';
+import type { Database } from '../../db/database';
+import { HttpError, notFound } from '../../http/errors';
+import type { Services } from '../../services';
+import { isFriendOf, isVisibleTo } from '../privacy';
+import { friendships, type FriendshipRow } from '../tables';
 
 /** Two people's friendship, held so that nothing else changes it meanwhile. */
 export class Pair {
@@ -51,11 +51,12 @@ export class Pair {
     return relationSeenBy(userId, this.row);
   }
 
-  async act(actorId: string, action: FriendAction): Promise<void> {
+  /** `callerId` is who reads a refusal, where the action is taken on another's behalf. */
+  async act(actorId: string, action: FriendAction, callerId = actorId): Promise<void> {
     const { row, now } = this;
     const next = nextFriendship(row, action, actorId);
     if (!next || next === row) return;
-    if (next.status === 'accepted') await this.requireRoom(actorId);
+    if (next.status === 'accepted') await this.requireRoom(callerId);
     const fields = {
       requesterId: next.requesterId,
       status: next.status,
@@ -70,14 +71,14 @@ export class Pair {
       .onConflictDoUpdate({ target: [friendships.userA, friendships.userB], set: fields });
   }
 
-  private async requireRoom(actorId: string): Promise<void> {
+  private async requireRoom(callerId: string): Promise<void> {
     for (const userId of Object.values(this.ids)) {
       const [friends] = await this.tx
         .select({ count: count() })
         .from(users)
         .where(isFriendOf(userId, users.id));
       if (friends!.count < MAX_FRIENDS) continue;
-      const who = userId === actorId ? 'You have' : 'They have';
+      const who = userId === callerId ? 'You have' : 'They have';
       throw new HttpError(409, 'too_many_friends', `${who} reached ${MAX_FRIENDS} friends.`);
     }
   }

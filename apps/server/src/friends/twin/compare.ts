@@ -1,0 +1,135 @@
+import {
+  disagreementOf,
+  isDisliked,
+  isLoved,
+  placesInTaste,
+  type ComparedTitle,
+  type Comparison,
+  type Opinion,
+  type SharedLiking,
+} from '@twinpicks/core';
+import type { Catalog } from '../../catalog/catalog';
+import type { CatalogTitle } from '../../catalog/catalog-title';
+import type { Library } from '../../library/libraries';
+import type { HubShelf } from './shelves';
+
+const MOST_LIKINGS = 6;
+const FEWEST_TITLES_OF_A_LIKING = 2;
+const NO_OPINION: Opinion = { rating: null, standing: NaN };
+
+interface Row {
+  title: CatalogTitle;
+  mine: Opinion;
+  theirs: Opinion;
+}
+
+const opinionAt = ({ ratings, taste }: HubShelf, at: number): Opinion => ({
+  rating: ratings[at] || null,
+  standing: taste.standings[at]!,
+});
+
+/** Puts titles without an opinion after all others. */
+const liking = ({ standing }: Opinion): number => (Number.isNaN(standing) ? -1 : standing);
+
+/** A total order, so that pages neither repeat nor miss a title. */
+export const byFame = (a: Fame, b: Fame): number =>
+  b.popularity - a.popularity || Number(a.id > b.id) - Number(a.id < b.id);
+type Fame = Pick<CatalogTitle, 'id' | 'popularity'>;
+
+function ranked(rows: Row[], keyOf: (row: Row) => number): ComparedTitle[] {
+  return rows
+    .map(row => ({ row, key: keyOf(row) }))
+    .sort((a, b) => b.key - a.key || byFame(a.row.title, b.row.title))
+    .map(({ row: { title, mine, theirs } }) => ({
+      title,
+      myRating: mine.rating,
+      theirRating: theirs.rating,
+    }));
+}
+
+/** One hub of the viewer's beside the same hub of a friend's. */
+export class HubPair {
+  private readonly shared: Row[] = [];
+  private readonly onlyTheirs: Row[] = [];
+
+  /** `myLibrary` holds the viewer's private marks too, so that nothing seen is suggested to them. */
+  constructor(
+    private readonly catalog: Catalog,
+    private readonly myLibrary: Library,
+    private readonly mine: HubShelf,
+    private readonly theirs: HubShelf,
+  ) {
+    const places = placesInTaste(mine.taste);
+    theirs.taste.titleIds.forEach((id, at) => {
+      const title = catalog.get(id);
+      if (!title) return;
+      const place = places.get(id);
+      const row = { title, mine: NO_OPINION, theirs: opinionAt(theirs, at) };
+      if (place === undefined) this.onlyTheirs.push(row);
+      else this.shared.push({ ...row, mine: opinionAt(mine, place) });
+    });
+  }
+
+  list(name: Comparison): ComparedTitle[] {
+    const together = (row: Row): number => liking(row.mine) + liking(row.theirs);
+    const gap = (row: Row): number => disagreementOf(row.mine, row.theirs);
+    switch (name) {
+      case 'shared':
+        return ranked(this.shared, together);
+      case 'bothLoved':
+        return ranked(
+          this.shared.filter(row => isLoved(row.mine) && isLoved(row.theirs)),
+          together,
+        );
+      case 'disagree':
+        return ranked(this.shared.filter(gap), gap);
+      case 'theyLoved':
+        return ranked(
+          this.onlyTheirs.filter(row => isLoved(row.theirs) && this.myState(row) !== 'watched'),
+          row => liking(row.theirs),
+        );
+      case 'bothWant':
+        return ranked(this.bothWant(), () => 0);
+    }
+  }
+
+  /** Their watched titles that the viewer has not marked, in no order. */
+  unmarked(): CatalogTitle[] {
+    return this.onlyTheirs.filter(row => !this.myState(row)).map(row => row.title);
+  }
+
+  /** Ordered by the smaller of the two shares, so that one person's obsession does not lead. */
+  likings(field: 'genres' | 'creators'): SharedLiking[] {
+    const [mine, theirs] = [this.tally(this.mine, field), this.tally(this.theirs, field)];
+    const share = (found: SharedLiking): number =>
+      Math.min(found.mine / this.mine.ratings.length, found.theirs / this.theirs.ratings.length);
+    return [...mine]
+      .map(([name, count]) => ({ name, mine: count, theirs: theirs.get(name) ?? 0 }))
+      .filter(found => Math.min(found.mine, found.theirs) >= FEWEST_TITLES_OF_A_LIKING)
+      .sort((a, b) => share(b) - share(a) || (a.name < b.name ? -1 : 1))
+      .slice(0, MOST_LIKINGS);
+  }
+
+  private myState({ title }: Row): string | null | undefined {
+    return this.myLibrary.entries.get(title.id)?.mark.state;
+  }
+
+  private bothWant(): Row[] {
+    const wanted = new Set(this.mine.watchlist);
+    return this.theirs.watchlist
+      .filter(id => wanted.has(id))
+      .flatMap(id => this.catalog.get(id) ?? [])
+      .map(title => ({ title, mine: NO_OPINION, theirs: NO_OPINION }));
+  }
+
+  private tally(shelf: HubShelf, field: 'genres' | 'creators'): Map<string, number> {
+    const counts = new Map<string, number>();
+    shelf.taste.titleIds.forEach((id, at) => {
+      if (isDisliked(opinionAt(shelf, at))) return;
+      for (const name of this.catalog.get(id)?.[field] ?? []) {
+        counts.set(name, (counts.get(name) ?? 0) + 1);
+      }
+    });
+    return counts;
+  }
+}
