@@ -1,6 +1,13 @@
 import type { Mark, MarkState, MediaType, TitleSummary } from '@twinpicks/core';
 import { useMemo } from 'react';
-import { markedTitles, useLibraryStore, type Library, type MarkedTitle } from '@/store/library';
+import type { ListSource } from '@/components/layout/RowList';
+import {
+  markedTitles,
+  syncLibrary,
+  useLibraryStore,
+  type Library,
+  type MarkedTitle,
+} from '@/store/library';
 
 export function useLibrary(): Library {
   return useLibraryStore(state => state.library);
@@ -63,4 +70,23 @@ export function useLibraryStatus(): 'loading' | 'failed' | 'ready' {
 
 export function useUnsentCount(): number {
   return useLibraryStore(state => state.pending.length);
+}
+
+/** Gives a list drawn from the library its loading and error states, and pull to refresh. */
+export function useLibrarySource<Item>(items: readonly Item[]): ListSource<Item> {
+  const status = useLibraryStatus();
+  const error = useLibraryStore(state => (status === 'failed' ? state.pullError : null));
+  return { items, isLoading: status === 'loading', error, refetch: syncLibrary };
+}
+
+export function useWatchedTitles(mediaType: MediaType): MarkedTitle[] {
+  const library = useLibrary();
+  return useMemo(
+    () =>
+      markedTitles(
+        library,
+        (mark, title) => mark.state === 'watched' && title.mediaType === mediaType,
+      ),
+    [library, mediaType],
+  );
 }

@@ -1,16 +1,11 @@
 import type { TitleSummary } from '@twinpicks/core';
-import {
-  editMark,
-  undoMarkEdit,
-  useLibraryStore,
-  type MarkFields,
-  type MarkReceipt,
-} from '@/store/library';
+import { editMark, undoMarkEdit, type MarkFields, type MarkReceipt } from '@/store/library';
+import { toast } from '@/store/overlays';
 
 /** Tells the user when an edit could not be stored, and then resolves null. */
 export function reportingFailure<Result>(edit: Promise<Result>): Promise<Result | null> {
   return edit.catch(() => {
-    useLibraryStore.setState({ hasSaveFailed: true });
+    toast("That wasn't saved. Free some space on this device and try again.", { isError: true });
     return null;
   });
 }

@@ -1,5 +1,18 @@
-import type { TitleSummary } from '@twinpicks/core';
-import type { FC } from 'react';
+import { compareRanks, type TitleSummary } from '@twinpicks/core';
+import type { ReactElement } from 'react';
+import { FactRow } from '@/components';
+import { useMark, useWatchedTitles } from '@/hooks/useLibrary';
+import { countOf, MEDIA_WORDS } from '@/utils/wording';
 
 /** On Title detail: a label and value row with the user's rank. */
-export const TitleRankLine: FC<{ title: TitleSummary }> = () => null;
+export function TitleRankLine({ title }: { title: TitleSummary }): ReactElement | null {
+  const mark = useMark(title.id);
+  const watched = useWatchedTitles(title.mediaType);
+  if (mark?.state !== 'watched') return null;
+  if (!mark.comparisons) return <FactRow label="Your rank" value="Not ranked yet" />;
+
+  const position = watched.filter(other => compareRanks(other.mark, mark) < 0).length + 1;
+  const { one, many } = MEDIA_WORDS[title.mediaType];
+  const value = `#${position} of ${countOf(watched.length, one, many)} · ${Math.round(mark.rankScore)}`;
+  return <FactRow label="Your rank" value={value} />;
+}

@@ -1,4 +1,3 @@
-export { cacheKey } from './cache/cacheKeys';
 export { describeEdit, type LibraryEdit, type ListRef, type MarkFields } from './edits';
 export {
   markedTitles,
@@ -9,5 +8,11 @@ export {
 } from './library';
 export * from './actions';
 export { currentLibrary, useLibraryStore } from './state';
-export { stopLibrary, syncLibrary, waitUntilSent, watchLibrary } from './sync/lifecycle';
+export {
+  dismissRejections,
+  stopLibrary,
+  syncLibrary,
+  waitUntilSent,
+  watchLibrary,
+} from './sync/lifecycle';
 export { newClientId } from './sync/AccountSync';

@@ -26,6 +26,6 @@ export function blankState(): LibraryState {
   };
 }
 
-export const useLibraryStore = create<LibraryState & { hasSaveFailed?: boolean }>(blankState);
+export const useLibraryStore = create<LibraryState>(blankState);
 
 export const currentLibrary = (): Library => useLibraryStore.getState().library;

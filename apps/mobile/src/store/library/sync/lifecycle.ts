@@ -29,6 +29,10 @@ export async function waitUntilSent(): Promise<boolean> {
   return active?.flush() ?? true;
 }
 
+export async function dismissRejections(): Promise<void> {
+  await active?.queue.dismissRejections();
+}
+
 /** Resolves once nothing more is written for the account, so that its data can be erased. */
 export async function stopLibrary(): Promise<void> {
   stopped = Promise.all([stopped, active?.stop()]);

@@ -1,0 +1,3 @@
+export * from './ListNameSheet';
+export * from './ListPicker';
+export * from './ReorderButtons';

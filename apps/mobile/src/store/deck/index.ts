@@ -1,0 +1,3 @@
+export * from './cardSource';
+export * from './Deck';
+export * from './SwipeTrail';
