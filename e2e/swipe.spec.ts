@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
-import { catalogApi, feedsApi } from '@twinpicks/core';
+import { catalogApi, feedsApi, friendsApi } from '@twinpicks/core';
 import {
   button,
   checkScreen,
   cutOffApi,
   expect,
+  findTitle,
   signUpInBrowser,
   test,
   type ProcessUser,
@@ -190,6 +191,16 @@ test('a feed from the sheet deals only unmarked titles, then links to Search', a
   await checkScreen(page, 'swipe-through');
   await button(page, 'Go to Search').click();
   await expect(page).toHaveURL(/search/);
+});
+
+test("a friend's picks can be swiped", async ({ page, user, newUser }) => {
+  const friend = await newUser('friend');
+  await friend.mark((await findTitle(friend, 'Heat')).id, { rating: 10 });
+  await user.call(friendsApi.request, { body: { username: friend.username } });
+  await friend.call(friendsApi.accept, { params: { username: user.username } });
+  await page.goto(`/app/swipe?friend=${friend.username}`);
+  await button(page, 'Add to watchlist').click();
+  await expect.poll(() => statesOnServer(user)).toEqual({ Heat: 'watchlist' });
 });
 
 test('edits made offline in two tabs all arrive, though one tab was closed', async ({

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useUser } from '@/hooks/useUser';
-import { Deck, feedSource, upcomingCards } from '@/store/deck';
+import { Deck, feedSource, friendSource, upcomingCards } from '@/store/deck';
 import { useLibraryStore } from '@/store/library';
 
 export interface DeckView {
@@ -14,11 +14,11 @@ export interface DeckView {
   error: unknown;
 }
 
-export function useDeck(mediaType: MediaType, feed: string): DeckView {
+export function useDeck(mediaType: MediaType, feed: string, friend: string | undefined): DeckView {
   const userId = useUser().id;
   const deck = useMemo(
-    () => new Deck(feedSource(userId, mediaType, feed)),
-    [userId, mediaType, feed],
+    () => new Deck(friend ? friendSource(friend, mediaType) : feedSource(userId, mediaType, feed)),
+    [userId, mediaType, feed, friend],
   );
   const state = useStore(deck.store);
   const cards = upcomingCards(state, useLibrary());

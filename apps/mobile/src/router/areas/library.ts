@@ -7,7 +7,8 @@ import { WatchedPage } from '@/pages/Watched';
 import type { AreaRoutes } from '../areaRoutes';
 
 export type LibraryParams = {
-  Swipe: { feed?: string } | undefined;
+  /** `friend` is a username, whose favourites are dealt in place of a feed. */
+  Swipe: { feed?: string; friend?: string } | undefined;
   History: undefined;
   Rank: undefined;
   Rankings: undefined;

@@ -1,4 +1,4 @@
-import { feedsApi, type MediaType, type Page, type Title } from '@twinpicks/core';
+import { feedsApi, friendsApi, type MediaType, type Page, type Title } from '@twinpicks/core';
 import { callApi } from '@/services/api';
 import { readReply, storeReply } from '@/services/replyCache';
 import { currentLibrary } from '@/store/library';
@@ -23,6 +23,19 @@ export function feedSource(userId: string, type: MediaType, key: string): CardSo
     keep: cards => {
       if (currentSession()?.user.id === userId) storeReply(userId, name, cards);
     },
+  };
+}
+
+/** Not kept on the phone, where it would outlast the friendship. */
+export function friendSource(username: string, type: MediaType): CardSource {
+  return {
+    fetchPage: cursor =>
+      callApi(friendsApi.unseenFeed, {
+        params: { username },
+        query: { type, cursor, limit: PAGE_SIZE },
+      }),
+    readKept: async () => [],
+    keep: () => undefined,
   };
 }
 
