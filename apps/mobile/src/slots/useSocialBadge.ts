@@ -1,4 +1,7 @@
+import { useRequestCount } from '@/hooks/useFriends';
+import { useUnreadShares } from '@/hooks/useShares';
+
 /** The count on the Social tab. */
 export function useSocialBadge(): number {
-  return 0;
+  return useRequestCount() + useUnreadShares();
 }

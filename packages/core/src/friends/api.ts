@@ -66,6 +66,12 @@ export const friendsApi = {
       outgoing: z.array(personSchema),
     }),
   }),
+  requestCount: defineEndpoint({
+    method: 'GET',
+    path: '/friend-requests/count',
+    summary: 'Count the requests that wait for an answer',
+    response: z.object({ count: z.number() }),
+  }),
   profile: defineEndpoint({
     method: 'GET',
     path: '/friends/:username',

@@ -5,6 +5,7 @@ import type { Router } from '../../http/router';
 import type { RateLimit } from '../../limits/rate-limiter';
 import type { Services } from '../../services';
 import { actOnFriendship } from './change-pair';
+import { countIncomingRequests } from './contacts';
 import { requireNamed, requireOther } from '../people';
 
 export const FRIEND_REQUESTS: RateLimit = { name: 'friend requests', max: 100, windowMs: DAY };
@@ -27,4 +28,7 @@ export function requestRoutes(router: Router, services: Services): void {
   router.add(friendsApi.decline, ({ user, params }) => act(user, 'decline', params));
   router.add(friendsApi.cancel, ({ user, params }) => act(user, 'cancel', params));
   router.add(friendsApi.unfriend, ({ user, params }) => act(user, 'end', params));
+  router.add(friendsApi.requestCount, async ({ user }) => ({
+    count: await countIncomingRequests(services.db, user.id),
+  }));
 }

@@ -22,10 +22,10 @@ const AGREEMENT_DOUBT = 5;
 const EVIDENCE_MIDPOINT = 4.5;
 /** The sum of two unremarkable strangers, which scores 50. */
 const USUAL_SUM = 0.15;
-const STEEPNESS = 1.3;
+const STEEPNESS = 1.5;
 
 /** How far from 50 a score on `shared` titles may lie. */
-const reachOf = (shared: number): number => 15 + 3 * shared;
+const reachOf = (shared: number): number => 10 + 4 * shared;
 
 /** The nudge keeps the order of a sum, and so who is asking, from deciding an exact half. */
 const whole = (value: number): number => Math.round(value + 1e-9);
