@@ -12,6 +12,8 @@ export interface Connection {
   db: Database;
   /** For pg-boss. Without values, `text` may hold several statements. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+  /** Runs a change of schema while no other server does. */
+  inTurn(work: () => Promise<void>): Promise<void>;
   close(): Promise<void>;
 }
 

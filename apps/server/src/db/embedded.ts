@@ -48,6 +48,7 @@ export async function openEmbedded(dataDir: string, log: Logger): Promise<Connec
         ? client.query(text, values)
         : // A script that fails after its own BEGIN must not leave the one connection aborted.
           ((await client.transaction(tx => tx.exec(text))).at(-1) ?? { rows: [] }),
+    inTurn: work => work(),
     close: async () => {
       await upkeep.stop();
       await client.close();

@@ -14,13 +14,13 @@ const POOL_SIZE = 16;
 export const APPLICATION = 'twinpicks';
 
 /** Servers that start together take turns, under a lock that ends with the connection. */
-async function migrateInTurn(pool: pg.Pool): Promise<void> {
+async function inTurn(pool: pg.Pool, work: () => Promise<void>): Promise<void> {
   const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot open DATABASE_URL: ${error.message || error.code}`);
   });
   try {
     await client.query(`select pg_advisory_lock(hashtext('twinpicks migrations'))`);
-    await migrate(drizzle({ client }), { migrationsFolder });
+    await work();
   } finally {
     client.release(true);
   }
@@ -53,11 +53,12 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   // Unheard, either event would end the process when PostgreSQL restarts.
   pool.on('error', err => log.warn({ err }, 'an idle database connection ended'));
   pool.on('connect', client => client.on('error', () => undefined));
-  await migrateInTurn(pool);
+  await inTurn(pool, () => migrate(drizzle({ client: pool }), { migrationsFolder }));
   return {
     kind: 'postgres',
     db: databaseOn(pool),
     executeSql: async (text, values) => [await pool.query(text, values)].flat().at(-1)!,
+    inTurn: work => inTurn(pool, work),
     close: () => pool.end(),
   };
 }

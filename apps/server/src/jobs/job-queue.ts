@@ -63,7 +63,7 @@ export class JobQueue {
   }
 
   async start(): Promise<void> {
-    await this.boss.start();
+    await this.install();
     if (this.connection.kind === 'embedded') {
       // No other server can hold this database, so these died with the last one.
       await this.connection.executeSql(
@@ -80,12 +80,10 @@ export class JobQueue {
 
   /** After a restore: drops the waiting jobs, and queues the backup's. No worker may be running. */
   async replaceWaiting(jobs: WaitingJob[]): Promise<void> {
-    await this.boss.start();
+    await this.install();
     await this.connection.executeSql('delete from pgboss.job');
     for (const { name, data } of jobs) {
-      if (!this.definitions.has(name)) continue;
-      await this.createQueue(name);
-      await this.boss.send(name, data);
+      if (this.definitions.has(name)) await this.boss.send(name, data);
     }
     await this.stop();
   }
@@ -99,6 +97,14 @@ export class JobQueue {
       if (!this.hasStarted) throw err;
       this.log.debug({ err }, 'the job queue could not reach the database');
       return null as never;
+    });
+  }
+
+  /** Servers that make queues at the same moment deadlock. */
+  private install(): Promise<void> {
+    return this.connection.inTurn(async () => {
+      await this.boss.start();
+      for (const name of this.definitions.keys()) await this.createQueue(name);
     });
   }
 
@@ -116,7 +122,6 @@ export class JobQueue {
 
   private async startWorkers(name: string, definition: Definition): Promise<void> {
     const { concurrency = 1, cron } = definition;
-    await this.createQueue(name);
     if (cron) await this.boss.schedule(name, cron);
     while (definition.workerIds.length < concurrency) {
       const options = { includeMetadata: true, pollingIntervalSeconds: cron ? 30 : 2 } as const;

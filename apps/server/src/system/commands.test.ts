@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { accountsApi, catalogApi, friendsApi, libraryApi } from '@twinpicks/core';
+import { accountsApi, catalogApi, peopleApi, libraryApi } from '@twinpicks/core';
 import { expect, it } from 'vitest';
 import { bundlePath } from '../paths';
 import { ApiClient } from '../testing/api-client';
@@ -76,7 +76,7 @@ it('prints reports with their control characters spelled out', async () => {
   const { server, settings } = await scratchProcess();
   const [reporter] = [await server.signUp('reporter'), await server.signUp('reported')];
   expect(await command(settings, 'reports')).toEqual(said(0, 'No reports'));
-  await reporter.call(friendsApi.report, {
+  await reporter.call(peopleApi.report, {
     params: { username: 'reported' },
     body: { reason: 'spam', details: 'Buy\u009b2J now' },
   });
