@@ -1,5 +1,21 @@
 import type { TitleSummary } from '@twinpicks/core';
-import type { FC } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components';
+import { SendSheet } from '@/pages/TitleDetail/SendSheet';
+import { tw } from '@/styles';
 
-/** On Title detail, in the row of buttons: sends the title to a friend. */
-export const TitleSendButton: FC<{ title: TitleSummary }> = () => null;
+export function TitleSendButton({ title }: { title: TitleSummary }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        isSmall
+        icon="paper-plane-outline"
+        label="Send to a friend"
+        onPress={() => setIsOpen(true)}
+        style={tw`flex-1`}
+      />
+      {isOpen && <SendSheet title={title} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
