@@ -23,7 +23,7 @@ const signIn = (name: string) => startSession({ sessionToken: name, user: aUser(
 const refresh = jest.fn();
 let stop: () => void;
 
-function serve(marks: Mark[] = [], { version = 1, ...routes }: Record<string, any> = {}) {
+function serve(marks: Mark[] = [], { version = 1, ...routes } = {}) {
   let mark = marks[0] ?? blankMark(title.id);
   let change = { before: mark, after: mark };
   return fakeServer({
@@ -35,7 +35,7 @@ function serve(marks: Mark[] = [], { version = 1, ...routes }: Record<string, an
     }),
     'GET /lists': () => ({ items: [] }),
     'GET /matchups': () => ({ items: [] }),
-    'PUT /marks/movie:550': ({ body }: any) => {
+    'PUT /marks/movie:550': ({ body }) => {
       change = { before: mark, after: applyMarkEdit(mark, body) };
       return (mark = change.after);
     },
