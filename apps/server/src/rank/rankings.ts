@@ -12,10 +12,14 @@ import type { Library } from '../library/libraries';
 import type { Services } from '../services';
 import { lastMatchups } from './matchups';
 
-function watchedMarks({ entries }: Library, mediaType: MediaType): Mark[] {
-  return [...entries.values()]
+const watchedByLibrary = new WeakMap<Library, Partial<Record<MediaType, Mark[]>>>();
+
+function watchedMarks(library: Library, mediaType: MediaType): readonly Mark[] {
+  const byType = watchedByLibrary.get(library) ?? {};
+  watchedByLibrary.set(library, byType);
+  return (byType[mediaType] ??= [...library.entries.values()]
     .filter(({ mark, title }) => mark.state === 'watched' && title.mediaType === mediaType)
-    .map(entry => entry.mark);
+    .map(entry => entry.mark));
 }
 
 export function rankingRoutes(router: Router, { db, libraries }: Services): void {
@@ -31,7 +35,7 @@ export function rankingRoutes(router: Router, { db, libraries }: Services): void
 
   router.add(rankApi.rankings, async ({ user, query }) => {
     const library = await libraries.of(user);
-    const page = slicePage(watchedMarks(library, query.type).sort(compareRanks), query);
+    const page = slicePage([...watchedMarks(library, query.type)].sort(compareRanks), query);
     const offset = decodeOffset(query.cursor);
     return {
       ...page,
