@@ -1,6 +1,7 @@
 import { takeVaried, type Page, type PageQuery } from '@twinpicks/core';
 import type { CatalogTitle } from '../catalog/catalog-title';
 import type { Library } from '../library/libraries';
+import { isMarked } from '../recs/own-marks';
 import { rankTitles, type TitleScore } from '../recs/ranking';
 import { BLOCK_SIZE, FeedCursor } from './feed-cursor';
 import type { FeedSource } from './feed-list';
@@ -19,7 +20,7 @@ export function dealCards(
     const end = Math.min(titles.length, cursor.blockStart + BLOCK_SIZE);
     for (let at = cursor.blockStart; at < end; at++) {
       const title = titles[at]!;
-      if (cursor.isDealt(at) || library.entries.get(title.id)?.mark.state) continue;
+      if (cursor.isDealt(at) || isMarked(library, title)) continue;
       positions.set(title, at);
     }
     const cards = takeVaried(

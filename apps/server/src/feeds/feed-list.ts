@@ -1,6 +1,6 @@
 import type { Feed } from '@twinpicks/core';
 import type { CatalogTitle } from '../catalog/catalog-title';
-import type { Shelves } from '../recs/shelves';
+import type { Shelves } from '../recs/audience/shelves';
 
 const FEWEST_TITLES = 5;
 const MOST_GENRES = 40;

@@ -1,7 +1,9 @@
-import { buildTasteProfile, feedsApi, scoreTitle } from '@twinpicks/core';
+import { feedsApi, learnTaste } from '@twinpicks/core';
 import { notFound } from '../http/errors';
+import { audienceOf } from '../recs/audience/audience';
+import { shelvesOf } from '../recs/audience/shelves';
+import { ownMarks } from '../recs/own-marks';
 import type { TitleScore } from '../recs/ranking';
-import { shelvesOf } from '../recs/shelves';
 import type { Feature } from '../services';
 import { dealCards } from './deal-cards';
 import { findFeed, listFeeds } from './feed-list';
@@ -9,18 +11,22 @@ import { findFeed, listFeeds } from './feed-list';
 const byPopularity: TitleScore = title => title.popularity;
 
 export const feeds: Feature = {
-  routes(router, { catalog, libraries }) {
-    router.add(feedsApi.list, ({ query }) => ({
-      items: listFeeds(shelvesOf(catalog, query.type)),
+  routes(router, services) {
+    const { catalog, libraries } = services;
+
+    router.add(feedsApi.list, async ({ query }) => ({
+      items: listFeeds(await shelvesOf(catalog, query.type)),
     }));
 
     router.add(feedsApi.cards, async ({ user, params: { key }, query }) => {
-      const source = findFeed(shelvesOf(catalog, query.type), key);
+      const source = findFeed(await shelvesOf(catalog, query.type), key);
       if (!source) throw notFound('That feed');
       const library = await libraries.of(user);
-      if (key !== 'for-you') return dealCards(source, library, byPopularity, query);
-      const profile = buildTasteProfile(library.entries.values(), query.type);
-      return dealCards(source, library, title => scoreTitle(profile, title), query);
+      const scoreOf =
+        key === 'for-you'
+          ? learnTaste(ownMarks(library), await audienceOf(services, query.type)).score
+          : byPopularity;
+      return dealCards(source, library, scoreOf, query);
     });
   },
 };

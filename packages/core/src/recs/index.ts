@@ -1,3 +1,10 @@
+export * from './api';
+export * from './group-score';
+export * from './mood';
+export { decadeOf } from './reasons/links';
+export * from './reasons/reasons';
+export { listInWords } from './reasons/sentences';
+export * from './taste/affinities';
 export * from './taste/liking';
 export * from './taste/profile';
 export * from './taste/scorer';

@@ -66,3 +66,16 @@ export function takeVaried<T extends TitleSummary>(
   }
   return taken;
 }
+
+const MOST_KIN_AMONG_PICKS = 2;
+
+/** The first `count` of `ranked`, with no more than two of a series or creator while others remain. */
+export function takePicks<T extends TitleSummary>(ranked: readonly T[], count: number): T[] {
+  const picks: T[] = [];
+  for (const title of ranked) {
+    if (picks.length === count) return picks;
+    if (picks.filter(pick => areKin(pick, title)).length < MOST_KIN_AMONG_PICKS) picks.push(title);
+  }
+  const spare = ranked.filter(title => !picks.includes(title)).slice(0, count - picks.length);
+  return ranked.filter(title => picks.includes(title) || spare.includes(title));
+}

@@ -3,7 +3,7 @@ import { STARTING_RANK_SCORE, type Mark, type MarkState } from '../../library';
 
 /** A mark with its title: what taste is learnt from. */
 export interface TasteEntry {
-  mark: Pick<Mark, 'state' | 'rating' | 'rankScore' | 'comparisons'>;
+  mark: Pick<Mark, 'state' | 'rating' | 'rankScore'>;
   title: Title;
 }
 
