@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import { useUser } from '@/hooks/useUser';
+import { MembershipPage } from '@/pages/Membership';
+import { QuestionScreen } from './QuestionScreen';
 
 export function DeepPage(): ReactElement {
-  return <Screen title="Deep mode" />;
+  const { isMember, memberUntil } = useUser();
+  // Keyed, so that joining again after a lapse starts afresh.
+  return isMember ? <QuestionScreen key={memberUntil} /> : <MembershipPage />;
 }
