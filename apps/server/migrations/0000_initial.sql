@@ -274,6 +274,39 @@ CREATE TABLE "matchups" (
 	CONSTRAINT "matchups_user_id_version_pk" PRIMARY KEY("user_id","version")
 );
 --> statement-breakpoint
+CREATE TABLE "rec_items" (
+	"request_id" uuid NOT NULL,
+	"rank" smallint NOT NULL,
+	"title_id" text NOT NULL,
+	"reason" text NOT NULL,
+	"quoted_user_id" uuid,
+	CONSTRAINT "rec_items_request_id_rank_pk" PRIMARY KEY("request_id","rank")
+);
+--> statement-breakpoint
+CREATE TABLE "rec_participants" (
+	"request_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "rec_participants_request_id_user_id_pk" PRIMARY KEY("request_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rec_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"mode" text NOT NULL,
+	"media_type" text NOT NULL,
+	"answers" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"question" text,
+	"week" date,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "title_affinities" (
+	"media_type" text PRIMARY KEY NOT NULL,
+	"edition" uuid NOT NULL,
+	"affinities" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reporter_id" uuid NOT NULL,
@@ -316,6 +349,11 @@ ALTER TABLE "list_items" ADD CONSTRAINT "list_items_user_id_list_id_lists_user_i
 ALTER TABLE "lists" ADD CONSTRAINT "lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "local_subscriptions" ADD CONSTRAINT "local_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matchups" ADD CONSTRAINT "matchups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rec_items" ADD CONSTRAINT "rec_items_request_id_rec_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."rec_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rec_items" ADD CONSTRAINT "rec_items_quoted_user_id_users_id_fk" FOREIGN KEY ("quoted_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rec_participants" ADD CONSTRAINT "rec_participants_request_id_rec_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."rec_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rec_participants" ADD CONSTRAINT "rec_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rec_requests" ADD CONSTRAINT "rec_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_from_user_users_id_fk" FOREIGN KEY ("from_user") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -339,6 +377,10 @@ CREATE INDEX "import_rows_changed" ON "import_rows" USING btree ("import_id","re
 CREATE INDEX "imports_user" ON "imports" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "marks_changes" ON "marks" USING btree ("user_id","version","title_id");--> statement-breakpoint
 CREATE INDEX "list_items_order" ON "list_items" USING btree ("user_id","list_id","position","title_id" collate "C") WHERE "list_items"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "rec_items_quoted" ON "rec_items" USING btree ("quoted_user_id");--> statement-breakpoint
+CREATE INDEX "rec_participants_user" ON "rec_participants" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "rec_requests_user" ON "rec_requests" USING btree ("user_id","mode","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "rec_requests_week" ON "rec_requests" USING btree ("user_id","week");--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_reported" ON "reports" USING btree ("reported_id");--> statement-breakpoint
 CREATE INDEX "shares_inbox" ON "shares" USING btree ("to_user","arrival");

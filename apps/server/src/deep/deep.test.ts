@@ -6,7 +6,7 @@ import { askDeep, MEMBER, pollAnswer } from './testing';
 
 const search = vi.fn();
 const server = useTestServer({
-  settings: { LOG_LEVEL: 'fatal' },
+  settings: { LOG_LEVEL: 'silent' },
   features: { deep: deepWith(() => ({ searches: 'web', search })) },
 });
 const member = (fields = {}) => server.signUp(undefined, { ...MEMBER, ...fields });
