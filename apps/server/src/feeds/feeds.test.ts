@@ -25,13 +25,13 @@ const page = (user, key, query = {}) =>
   user.call(feedsApi.cards, { params: { key }, query: { type: 'movie', ...query } });
 const idsOf = ({ items }) => items.map(title => title.id);
 
-async function readAll(user, key, query, betweenPages = async _items => {}) {
+async function readAll(user, key, query, betweenPages?) {
   const all = [];
   let cursor;
   do {
     const { items, nextCursor } = await page(user, key, { ...query, cursor });
     all.push(...items);
-    await betweenPages(items);
+    await betweenPages?.(items);
     cursor = nextCursor;
   } while (cursor);
   return all;
