@@ -16,7 +16,9 @@ export interface RawReply {
   body: unknown;
 }
 
-type Input<E extends Endpoint> = keyof EndpointInput<E> extends never ? [] : [EndpointInput<E>];
+export type Input<E extends Endpoint> = keyof EndpointInput<E> extends never
+  ? []
+  : [EndpointInput<E>];
 
 /** A new id and the present time, for the body of a queued edit. */
 export const stamp = (at = new Date()): { opId: string; at: string } => ({
