@@ -12,6 +12,7 @@ import { SearchPage, type SearchParams } from '@/pages/Search';
 import { SocialPage } from '@/pages/Social';
 import { useSocialBadge } from '@/slots/useSocialBadge';
 import { tw } from '@/styles';
+import { countOf } from '@/utils/wording';
 
 export const TABS = [
   { name: 'Hub', path: '', page: HubPage, icon: 'home' },
@@ -62,7 +63,7 @@ export function Tabs(): ReactElement {
             component={page}
             options={{
               tabBarBadge: count || undefined,
-              tabBarAccessibilityLabel: count ? `${name}, ${count} new` : name,
+              tabBarAccessibilityLabel: count ? countOf(count, `${name} update`) : name,
               tabBarIcon: ({ focused }) => (
                 <Icon
                   name={focused ? icon : `${icon}-outline`}

@@ -94,7 +94,6 @@ export function InviteCard(): ReactElement {
             </AppText>
             <Button
               isSmall
-              kind="danger"
               label="Revoke"
               isBusy={revoke.isPending}
               onPress={() => void askToRevoke()}

@@ -14,7 +14,7 @@ export function Likings({
   if (!likings.length) return null;
   return (
     <View role="group" aria-label={title} style={tw`gap-sm px-md`}>
-      <SectionHeading title={title} />
+      <SectionHeading title={title} detail="How many titles each of you liked" />
       <View style={tw`flex-row flex-wrap gap-sm`}>
         {likings.map(({ name, mine, theirs }) => (
           <View key={name} accessible style={tw`grow basis-2/5 gap-0.5 rounded-panel bg-card p-3`}>
@@ -22,7 +22,7 @@ export function Likings({
               {name}
             </AppText>
             <AppText variant="caption" tone="soft">
-              You liked {mine}, they {theirs}
+              You {mine} · Them {theirs}
             </AppText>
           </View>
         ))}

@@ -11,7 +11,6 @@ export function FriendRow({ username, isSample, overall, shared }: ListedFriend)
   const verdict = overall === null ? NO_OVERLAP : `${twinBand(overall)} · ${sharedCount(shared)}`;
   return (
     <Tappable
-      aria-label={[username, overall !== null && `${overall}%`, verdict].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Friend', { username })}
       style={tw`flex-row items-center gap-3 px-md py-sm`}
     >

@@ -9,6 +9,7 @@ import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { UserRow } from '../../accounts/tables';
 import type { Catalog } from '../../catalog/catalog';
+import type { CatalogTitle } from '../../catalog/catalog-title';
 import { queryRows, type Database } from '../../db/database';
 import { marks } from '../../library/tables';
 import { IS_SHARED_MARK } from '../privacy';
@@ -63,12 +64,29 @@ function readPacked(db: Database, ownerIds: string[]): Promise<PackedShelf[]> {
 const perHub = <Value>(make: (mediaType: MediaType) => Value): Record<MediaType, Value> =>
   Object.fromEntries(MEDIA_TYPES.map(type => [type, make(type)])) as Record<MediaType, Value>;
 
+type TitleFacts = Pick<CatalogTitle, 'id' | 'mediaType' | 'popularity'>;
+type FindTitle = (id: string) => TitleFacts | undefined;
+
+/** Friends' libraries repeat the same titles, and a small map of small objects is read faster. */
+function titleFinder(catalog: Catalog): FindTitle {
+  const found = new Map<string, TitleFacts>();
+  return id => {
+    const known = found.get(id);
+    if (known) return known;
+    const title = catalog.get(id);
+    if (!title) return undefined;
+    const facts = { id: title.id, mediaType: title.mediaType, popularity: title.popularity };
+    found.set(title.id, facts);
+    return facts;
+  };
+}
+
 /** The catalogue knows no title that a user added, so those drop out here. */
-function unpack(catalog: Catalog, packed: PackedShelf): Shelf {
+function unpack(findTitle: FindTitle, packed: PackedShelf): Shelf {
   const ranks = packed.ranks && new Map(Object.entries(packed.ranks));
   const watched = perHub((): TwinEntry[] => []);
   unpackList(packed.watched).forEach((id, at) => {
-    const title = catalog.get(id);
+    const title = findTitle(id);
     if (!title) return;
     watched[title.mediaType].push({
       titleId: title.id,
@@ -77,7 +95,7 @@ function unpack(catalog: Catalog, packed: PackedShelf): Shelf {
       rankScore: ranks?.get(id),
     });
   });
-  const wanted = unpackList(packed.watchlist).flatMap(id => catalog.get(id) ?? []);
+  const wanted = unpackList(packed.watchlist).flatMap(id => findTitle(id) ?? []);
   return perHub(type => ({
     taste: hubTasteOf(watched[type]),
     ratings: new Uint8Array(watched[type].map(entry => entry.rating ?? 0)),
@@ -111,8 +129,9 @@ export class Shelves {
       if (cached && cached.version >= libraryVersion) shelves.set(id, cached.shelf);
       else stale.set(id, libraryVersion);
     }
+    const findTitle = titleFinder(this.catalog);
     for (const packed of stale.size ? await readPacked(this.db, [...stale.keys()]) : []) {
-      const shelf = unpack(this.catalog, packed);
+      const shelf = unpack(findTitle, packed);
       // The version was read before the marks were, so the shelf is at least that new.
       this.cache.set(packed.id, { version: stale.get(packed.id)!, shelf });
       shelves.set(packed.id, shelf);

@@ -22,7 +22,12 @@ const AGREEMENT_DOUBT = 5;
 const EVIDENCE_MIDPOINT = 4.5;
 /** The sum of two unremarkable strangers, which scores 50. */
 const USUAL_SUM = 0.15;
-const STEEPNESS = 1.5;
+/** Smaller makes the curve steeper around 50 and flatter at its ends. */
+const BEND = 0.5;
+
+/** It flattens slowly, so that a good match and a near-perfect one stay apart. */
+const curve = (sum: number): number => (sum - USUAL_SUM) / (Math.abs(sum - USUAL_SUM) + BEND);
+const TOP_OF_CURVE = curve(OVERLAP_WEIGHT + 1);
 
 /** How far from 50 a score on `shared` titles may lie. */
 const reachOf = (shared: number): number => 10 + 4 * shared;
@@ -59,7 +64,7 @@ function percentOf(
 ): number {
   const sum = OVERLAP_WEIGHT * overlap + (agreement * judged) / (judged + AGREEMENT_DOUBT);
   const evidence = 1 / (1 + (EVIDENCE_MIDPOINT / shared) ** 4);
-  const swing = 50 * Math.tanh(STEEPNESS * (evidence * sum - USUAL_SUM));
+  const swing = (50 * curve(evidence * sum)) / TOP_OF_CURVE;
   return whole(50 + Math.sign(swing) * Math.min(Math.abs(swing), reachOf(shared)));
 }
 

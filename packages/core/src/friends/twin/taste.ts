@@ -23,30 +23,35 @@ const RARITY_POWER = 0.3;
 /** Rarity counts up to three times fewer, or more, votes than is usual in the library. */
 const RARITY_REACH = Math.log(3);
 
-/** Each value's percentile among the values given; ties share one. NaN stays NaN. */
-function percentiles(values: number[]): Float32Array {
-  const counts = new Map<number, number>();
+// Plain loops over typed arrays: a friends list can need this for 400,000 titles at once.
+
+/** Gives each entry that has a value, and no standing yet, its percentile; ties share one. */
+function fillStandings(
+  standings: Float32Array,
+  entries: readonly TwinEntry[],
+  field: 'rating' | 'rankScore',
+): void {
+  const tallies = new Map<number, { count: number; percentile: number }>();
   let total = 0;
-  for (const value of values) {
-    if (Number.isNaN(value)) continue;
-    counts.set(value, (counts.get(value) ?? 0) + 1);
+  for (const entry of entries) {
+    const value = entry[field];
+    if (value == null) continue;
+    const tally = tallies.get(value);
+    if (tally) tally.count++;
+    else tallies.set(value, { count: 1, percentile: 0 });
     total++;
   }
-  const places = new Map<number, number>();
+  if (!total) return;
   let below = 0;
-  for (const value of [...counts.keys()].sort((a, b) => a - b)) {
-    const count = counts.get(value)!;
-    places.set(value, (below + count / 2) / total);
-    below += count;
+  for (const [, tally] of [...tallies].sort((a, b) => a[0] - b[0])) {
+    tally.percentile = (below + tally.count / 2) / total;
+    below += tally.count;
   }
-  return new Float32Array(values.map(value => places.get(value) ?? NaN));
-}
-
-function standingsOf(entries: readonly TwinEntry[]): Float32Array {
-  const byRating = percentiles(entries.map(entry => entry.rating ?? NaN));
-  if (!entries.some(entry => entry.rating == null && entry.rankScore != null)) return byRating;
-  const byRank = percentiles(entries.map(entry => entry.rankScore ?? NaN));
-  return byRating.map((standing, at) => (Number.isNaN(standing) ? byRank[at]! : standing));
+  for (let at = 0; at < entries.length; at++) {
+    const value = entries[at]![field];
+    if (value != null && Number.isNaN(standings[at]))
+      standings[at] = tallies.get(value)!.percentile;
+  }
 }
 
 /** 1 for the least liked title, 2 for a middling or unrated one, 17 for the favourite. */
@@ -55,20 +60,32 @@ function fondness(standing: number): number {
   return 1 + squared * squared;
 }
 
+function weightsOf(entries: readonly TwinEntry[], standings: Float32Array): Float32Array {
+  const count = entries.length;
+  const fame = new Float64Array(count);
+  let usualFame = 0;
+  for (let at = 0; at < count; at++) {
+    fame[at] = Math.log(Math.max(entries[at]!.popularity || 0, 0) + VOTE_FLOOR);
+    usualFame += fame[at]! / count;
+  }
+  const weights = new Float32Array(count);
+  let squares = 0;
+  for (let at = 0; at < count; at++) {
+    const rarity = Math.max(-RARITY_REACH, Math.min(RARITY_REACH, usualFame - fame[at]!));
+    weights[at] = fondness(standings[at]!) * Math.exp(RARITY_POWER * rarity);
+    squares += weights[at]! * weights[at]!;
+  }
+  const length = Math.sqrt(squares);
+  for (let at = 0; at < count; at++) weights[at]! /= length;
+  return weights;
+}
+
 export function hubTasteOf(entries: readonly TwinEntry[]): HubTaste {
-  const standings = standingsOf(entries);
-  const fame = entries.map(entry => Math.log(Math.max(entry.popularity || 0, 0) + VOTE_FLOOR));
-  const usualFame = fame.reduce((sum, value) => sum + value, 0) / fame.length;
-  const weights = fame.map((value, at) => {
-    const rarity = Math.max(-RARITY_REACH, Math.min(RARITY_REACH, usualFame - value));
-    return fondness(standings[at]!) * Math.exp(RARITY_POWER * rarity);
-  });
-  const length = Math.sqrt(weights.reduce((sum, weight) => sum + weight * weight, 0));
-  return {
-    titleIds: entries.map(entry => entry.titleId),
-    standings,
-    weights: new Float32Array(weights.map(weight => weight / length)),
-  };
+  const standings = new Float32Array(entries.length).fill(NaN);
+  fillStandings(standings, entries, 'rating');
+  fillStandings(standings, entries, 'rankScore');
+  const titleIds = entries.map(entry => entry.titleId);
+  return { titleIds, standings, weights: weightsOf(entries, standings) };
 }
 
 const indexes = new WeakMap<HubTaste, Map<string, number>>();
