@@ -2,8 +2,9 @@ import { takeVaried, type Page, type PageQuery } from '@twinpicks/core';
 import type { CatalogTitle } from '../catalog/catalog-title';
 import type { Library } from '../library/libraries';
 import { isMarked } from '../recs/own-marks';
-import { rankTitles, type TitleScore } from '../recs/ranking';
-import { BLOCK_SIZE, FeedCursor } from './feed-cursor';
+import type { TitleScore } from '../recs/ranking';
+import { blockOrder } from './block-order';
+import { FeedCursor } from './feed-cursor';
 import type { FeedSource } from './feed-list';
 
 /** The best unmarked titles that the cursor has not dealt yet. */
@@ -17,17 +18,15 @@ export function dealCards(
   const items: CatalogTitle[] = [];
   for (; cursor.blockStart < titles.length; cursor.nextBlock()) {
     const positions = new Map<CatalogTitle, number>();
-    const end = Math.min(titles.length, cursor.blockStart + BLOCK_SIZE);
-    for (let at = cursor.blockStart; at < end; at++) {
+    for (const at of blockOrder(titles, cursor.blockStart, scoreOf, library.userId)) {
       const title = titles[at]!;
       if (cursor.isDealt(at) || isMarked(library, title)) continue;
       positions.set(title, at);
     }
-    const cards = takeVaried(
-      rankTitles(positions.keys(), scoreOf, library.userId),
-      query.limit - items.length,
-      { after: cursor.recent.flatMap(at => titles[at] ?? []), askedGenres: genre ? [genre] : [] },
-    );
+    const cards = takeVaried([...positions.keys()], query.limit - items.length, {
+      after: cursor.recent.flatMap(at => titles[at] ?? []),
+      askedGenres: genre ? [genre] : [],
+    });
     for (const card of cards) cursor.deal(positions.get(card)!);
     items.push(...cards);
     if (cards.length < positions.size) return { items, nextCursor: cursor.encode() };

@@ -99,6 +99,14 @@ describe('feeds', () => {
     expect(await leading('popular')).not.toContain('Horror');
   });
 
+  it('follows new marks in For you at once', async () => {
+    const user = await server.signUp();
+    const order = async () => idsOf(await page(user, 'for-you', { type: 'tv', limit: 100 }));
+    const before = await order();
+    for (const id of before.slice(-6)) await user.mark(id, { rating: 10 });
+    expect((await order()).slice(0, 90)).not.toEqual(before.slice(0, 90));
+  });
+
   it('refuses an unknown feed and a made-up cursor', async () => {
     const user = await server.signUp();
     await expect(page(user, 'genre:Nothing')).rejects.toThrow('404');

@@ -1,12 +1,11 @@
-import { feedsApi, learnTaste } from '@twinpicks/core';
+import { feedsApi } from '@twinpicks/core';
 import { notFound } from '../http/errors';
-import { audienceOf } from '../recs/audience/audience';
 import { shelvesOf } from '../recs/audience/shelves';
-import { ownMarks } from '../recs/own-marks';
 import type { TitleScore } from '../recs/ranking';
 import type { Feature } from '../services';
 import { dealCards } from './deal-cards';
 import { findFeed, listFeeds } from './feed-list';
+import { forYouScore } from './for-you';
 
 const byPopularity: TitleScore = title => title.popularity;
 
@@ -23,9 +22,7 @@ export const feeds: Feature = {
       if (!source) throw notFound('That feed');
       const library = await libraries.of(user);
       const scoreOf =
-        key === 'for-you'
-          ? learnTaste(ownMarks(library), await audienceOf(services, query.type)).score
-          : byPopularity;
+        key === 'for-you' ? await forYouScore(services, library, query.type) : byPopularity;
       return dealCards(source, library, scoreOf, query);
     });
   },

@@ -1,16 +1,14 @@
-import type { Mark } from '@twinpicks/core';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { UserRow } from '../accounts/tables';
 import type { Catalog } from '../catalog/catalog';
 import type { CatalogTitle } from '../catalog/catalog-title';
 import type { Database } from '../db/database';
-import { selectMarks } from './mark-rows';
+import { selectMarks, type StoredMark } from './mark-rows';
 
 const MOST_CACHED_MARKS = 300_000;
 
-export interface LibraryEntry {
-  mark: Mark;
+export interface LibraryEntry extends StoredMark {
   title: CatalogTitle;
 }
 
@@ -47,7 +45,7 @@ export class Libraries {
     let version = libraryVersion;
     for (const stored of changed) {
       const title = titles.get(stored.mark.titleId);
-      if (title) entries.set(title.id, { mark: stored.mark, title });
+      if (title) entries.set(title.id, { mark: stored.mark, version: stored.version, title });
       version = Math.max(version, stored.version);
     }
     const library = { userId: id, version, entries };
