@@ -23,10 +23,18 @@ interface Row {
   theirs: Opinion;
 }
 
-const opinionAt = ({ ratings, taste }: HubShelf, at: number): Opinion => ({
-  rating: ratings[at] || null,
-  standing: taste.standings[at]!,
-});
+interface Seen {
+  title: CatalogTitle;
+  opinion: Opinion;
+}
+
+/** In the shelf's own order. A shelf holds only public titles, and those are never deleted. */
+function seenOn({ ratings, taste }: HubShelf, catalog: Catalog): Seen[] {
+  return taste.titleIds.map((id, at) => ({
+    title: catalog.get(id)!,
+    opinion: { rating: ratings[at] || null, standing: taste.standings[at]! },
+  }));
+}
 
 /** Puts titles without an opinion after all others. */
 const liking = ({ standing }: Opinion): number => (Number.isNaN(standing) ? -1 : standing);
@@ -47,8 +55,19 @@ function ranked(rows: Row[], keyOf: (row: Row) => number): ComparedTitle[] {
     }));
 }
 
+function countLiked(seen: Seen[], field: 'genres' | 'creators'): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { title, opinion } of seen) {
+    if (isDisliked(opinion)) continue;
+    for (const name of title[field]) counts.set(name, (counts.get(name) ?? 0) + 1);
+  }
+  return counts;
+}
+
 /** One hub of the viewer's beside the same hub of a friend's. */
 export class HubPair {
+  private readonly seenByMe: Seen[];
+  private readonly seenByThem: Seen[];
   private readonly shared: Row[] = [];
   private readonly onlyTheirs: Row[] = [];
 
@@ -60,14 +79,13 @@ export class HubPair {
     private readonly theirs: HubShelf,
   ) {
     const places = placesInTaste(mine.taste);
-    theirs.taste.titleIds.forEach((id, at) => {
-      const title = catalog.get(id);
-      if (!title) return;
-      const place = places.get(id);
-      const row = { title, mine: NO_OPINION, theirs: opinionAt(theirs, at) };
-      if (place === undefined) this.onlyTheirs.push(row);
-      else this.shared.push({ ...row, mine: opinionAt(mine, place) });
-    });
+    this.seenByMe = seenOn(mine, catalog);
+    this.seenByThem = seenOn(theirs, catalog);
+    for (const { title, opinion } of this.seenByThem) {
+      const place = places.get(title.id);
+      if (place === undefined) this.onlyTheirs.push({ title, mine: NO_OPINION, theirs: opinion });
+      else this.shared.push({ title, mine: this.seenByMe[place]!.opinion, theirs: opinion });
+    }
   }
 
   list(name: Comparison): ComparedTitle[] {
@@ -100,7 +118,7 @@ export class HubPair {
 
   /** Ordered by the smaller of the two shares, so that one person's obsession does not lead. */
   likings(field: 'genres' | 'creators'): SharedLiking[] {
-    const [mine, theirs] = [this.tally(this.mine, field), this.tally(this.theirs, field)];
+    const [mine, theirs] = [countLiked(this.seenByMe, field), countLiked(this.seenByThem, field)];
     const share = (found: SharedLiking): number =>
       Math.min(found.mine / this.mine.ratings.length, found.theirs / this.theirs.ratings.length);
     return [...mine]
@@ -120,16 +138,5 @@ export class HubPair {
       .filter(id => wanted.has(id))
       .flatMap(id => this.catalog.get(id) ?? [])
       .map(title => ({ title, mine: NO_OPINION, theirs: NO_OPINION }));
-  }
-
-  private tally(shelf: HubShelf, field: 'genres' | 'creators'): Map<string, number> {
-    const counts = new Map<string, number>();
-    shelf.taste.titleIds.forEach((id, at) => {
-      if (isDisliked(opinionAt(shelf, at))) return;
-      for (const name of this.catalog.get(id)?.[field] ?? []) {
-        counts.set(name, (counts.get(name) ?? 0) + 1);
-      }
-    });
-    return counts;
   }
 }

@@ -152,7 +152,7 @@ test('the worked example of docs/twin-score.md', () => {
   const harsh = person('ABCDEFGHIJ', [6, 5, 4, 3, 2, 1, 8, 7, 7, 3]);
   const generous = person('ABCDEFKLMN', [10, 8, 9, 7, 5, 6, 10, 9, 7, 8]);
   expect(twinInHub(harsh, generous)).toEqual({
-    percent: 80,
+    percent: 81,
     shared: 6,
     judged: 6,
     overlap: 18,
@@ -161,7 +161,7 @@ test('the worked example of docs/twin-score.md', () => {
 });
 
 test('overall is the average of the hubs shown', () => {
-  expect(overallTwin([{ percent: 80 }, { percent: null }, { percent: 41 }])).toBe(61);
+  expect(overallTwin([{ percent: 81 }, { percent: null }, { percent: 41 }])).toBe(61);
   expect(overallTwin([{ percent: 0 }, { percent: null }])).toBe(0);
   expect(overallTwin([{ percent: null }])).toBeNull();
 });

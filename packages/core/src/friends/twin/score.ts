@@ -15,9 +15,9 @@ export interface HubTwin {
   agreement: number | null;
 }
 
-const OVERLAP_WEIGHT = 2.25;
+const OVERLAP_WEIGHT = 2;
 /** Agreement counts by half when it rests on this many titles. */
-const AGREEMENT_DOUBT = 5;
+const AGREEMENT_DOUBT = 3;
 /** The whole sum counts by half at this many shared titles, and almost fully at twice as many. */
 const EVIDENCE_MIDPOINT = 4.5;
 /** The sum of two unremarkable strangers, which scores 50. */

@@ -19,7 +19,7 @@ export interface HubTaste {
 
 /** Keeps a title with no votes from being endlessly rare. */
 const VOTE_FLOOR = 10;
-const RARITY_POWER = 0.3;
+const RARITY_POWER = 0.2;
 /** Rarity counts up to three times fewer, or more, votes than is usual in the library. */
 const RARITY_REACH = Math.log(3);
 
