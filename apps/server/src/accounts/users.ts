@@ -16,6 +16,8 @@ export async function describeUser({ db, clock }: Services, user: UserRow): Prom
     .select({ titleId: marks.titleId })
     .from(marks)
     .where(and(eq(marks.userId, id), isNotNull(marks.state)))
+    // The order keeps the planner on the index; without it, it scans everyone's marks for a first.
+    .orderBy(marks.titleId)
     .limit(1);
   return {
     id,

@@ -23,16 +23,14 @@ beforeAll(async () => {
     service: 'Netflix',
     serviceKey: 'netflix',
   } as const;
-  await db
-    .insert(offers)
-    .values(
-      titles.map(({ id }) => ({
-        ...offer,
-        titleId: id,
-        type: 'stream' as const,
-        checkedAt: new Date(),
-      })),
-    );
+  await db.insert(offers).values(
+    titles.map(({ id }) => ({
+      ...offer,
+      titleId: id,
+      type: 'stream' as const,
+      checkedAt: new Date(),
+    })),
+  );
 });
 
 const is =

@@ -21,16 +21,14 @@ export async function writePicks(
 ): Promise<void> {
   await tx.delete(recItems).where(eq(recItems.requestId, requestId));
   if (!picks.length) return;
-  await tx
-    .insert(recItems)
-    .values(
-      picks.map(({ title, ...pick }, at) => ({
-        requestId,
-        rank: at + 1,
-        titleId: title.id,
-        ...pick,
-      })),
-    );
+  await tx.insert(recItems).values(
+    picks.map(({ title, ...pick }, at) => ({
+      requestId,
+      rank: at + 1,
+      titleId: title.id,
+      ...pick,
+    })),
+  );
 }
 
 export async function readPicks(

@@ -38,6 +38,7 @@ export interface Candidate<Kind extends Reading = Reading> extends Evidence {
 const MAX_NAMES = 4;
 const RANK_PER_DOUBT = 2;
 const HINT_RANK = 4;
+const SHORT_MINUTES = 40;
 /** A title is well known from this share of the most popular title's votes. */
 export const WELL_KNOWN_FAME = 1 / 100;
 /** Below this share of the most popular title's votes, a title needs more than a common word. */
@@ -86,15 +87,16 @@ function typeDoubt(asked: MediaType, { title, name, creator }: Evidence): number
   return (isFar ? 4.5 : 1.5) + (name.kind === 'same' ? 0 : 1);
 }
 
-/** Names of one common word are used again and again, often by titles that the catalogue lacks. */
+/** Short names of common words are used again and again, often by titles that the catalogue lacks. */
 function isObscureNamesake(
   { names }: Asked,
   { title, fame }: Evidence,
   index: TitleIndex,
+  maxWords = 1,
 ): boolean {
   // A source that counts no votes leaves them at 0.
   const isObscure = fame < OBSCURE_FAME && (title.popularity > 0 || title.mediaType === 'movie');
-  return isObscure && names[0]!.words.length === 1 && index.isCommonplace(names[0]!);
+  return isObscure && names[0]!.words.length <= maxWords && index.isCommonplace(names[0]!);
 }
 
 function objectionTo(asked: Asked, evidence: Evidence, index: TitleIndex): Objection | null {
@@ -118,7 +120,8 @@ function objectionTo(asked: Asked, evidence: Evidence, index: TitleIndex): Objec
       return 'drift';
     return name.doubt > 2.5 || isObscureNamesake(asked, evidence, index) ? 'drift' : null;
   }
-  return isObscureNamesake(asked, evidence, index) ? 'obscure' : null;
+  const longest = evidence.fame < OBSCURE_FAME / 10 ? 3 : 1;
+  return isObscureNamesake(asked, evidence, index, longest) ? 'obscure' : null;
 }
 
 function fitsHints({ year, creator }: Hints, title: CatalogTitle): boolean {
@@ -147,11 +150,14 @@ export function weigh<Kind extends Reading>(
 
   const doubt =
     reading.doubt +
+    (reading.mayLackSubtitle && gap !== 0 && index.startsSeries(asked.names[0]!) ? 2 : 0) +
     name.doubt +
     yearDoubt(asked, evidence) +
     creatorDoubt(evidence) +
     typeDoubt(reading.query.mediaType, evidence);
-  const rank = Math.log(fame) - RANK_PER_DOUBT * doubt + (fitsHints(hints, title) ? HINT_RANK : 0);
+  const isShort = title.mediaType === 'movie' && (title.runtimeMinutes ?? Infinity) < SHORT_MINUTES;
+  const leaning = (fitsHints(hints, title) ? HINT_RANK : 0) - (isShort && year === null ? 1 : 0);
+  const rank = Math.log(fame) - RANK_PER_DOUBT * doubt + leaning;
   const objection = objectionTo(asked, evidence, index);
   return { title, name, creator, gap, fame, reading, objection, doubt, rank };
 }

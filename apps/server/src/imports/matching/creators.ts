@@ -20,7 +20,7 @@ export function readPeople(creators: readonly string[]): string[][] {
 
 const surnameLast = (text: string): string => text.split(',').reverse().join(' ');
 
-/** Short surnames differ by a letter and are other people: King and King, Mann and Munn. */
+/** Short surnames differ by a letter and are other people: Mann and Munn. */
 function isSameSurname(a: string, b: string): boolean {
   return a === b || (Math.max(a.length, b.length) > 5 && isSameWord(a, b));
 }
@@ -35,6 +35,9 @@ function isSamePerson(asked: string[], held: string[]): boolean {
   if (asked.join('') === held.join('')) return true;
   // A surname alone, a double surname, or a name whose order differs: Liu Cixin, Cixin Liu.
   if (asked.every(word => held.includes(word))) return asked.some(word => word.length > 2);
+  const isJoined = (a: string[], b: string[]): boolean => a.at(-1) === b.slice(-2).join('');
+  // Le Guin and LeGuin.
+  if (isJoined(asked, held) || isJoined(held, asked)) return true;
   if (!isSameSurname(asked.at(-1)!, held.at(-1)!)) return false;
   return asked.length === 1 || held.length === 1 || isSameForename(asked[0]!, held[0]!);
 }

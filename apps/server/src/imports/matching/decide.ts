@@ -11,6 +11,9 @@ const LEAD = Math.log(10);
 /** With a year to go by, no amount of fame outweighs a namesake that fits better. */
 function isRival(best: Candidate, other: Candidate): boolean {
   if (best.rank - other.rank < LEAD) return true;
+  // "The Lord of the Rings" is one film's whole name, and the start of three far better known.
+  if (best.gap === null && other.name.isShortened && other.doubt < 4.5)
+    return other.fame > 10 * best.fame && other.title.mediaType === best.title.mediaType;
   return (
     Boolean(best.reading.query.year) && other.name.kind === 'same' && other.doubt < best.doubt - 0.5
   );

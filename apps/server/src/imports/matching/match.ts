@@ -41,6 +41,8 @@ export interface Reading {
   doubt: number;
   /** The words taken for creators may be anything, so the reading holds only where they agree. */
   isCreatorGuessed?: boolean;
+  /** The words taken for a remark may be a subtitle, which matters where the name has sequels. */
+  mayLackSubtitle?: boolean;
 }
 
 /** What the heading above a line suggests. It chooses among namesakes and rules nothing out. */

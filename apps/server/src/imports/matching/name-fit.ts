@@ -5,6 +5,8 @@ import { isSameWord, slipsBetween } from './spelling';
 export interface NameFit {
   kind: 'same' | 'part' | 'near';
   doubt: number;
+  /** The query is a part of the title's name, rather than the other way round. */
+  isShortened?: boolean;
 }
 
 const NO_FIT: NameFit = { kind: 'near', doubt: Infinity };
@@ -18,7 +20,8 @@ function sameFit(asked: Name, held: Name): NameFit {
 
 /** Numbers tell sequels and volumes apart. The first of a series often goes without its number. */
 function sequelNumbers(words: string[]): string[] {
-  return words.filter((word, at) => isNumber(word) && !(word === '1' && at));
+  const numbers = words.filter(isNumber);
+  return numbers.join() === '1' && words[0] !== '1' ? [] : numbers;
 }
 
 /** The query is the title's main name or its subtitle. */
@@ -82,7 +85,7 @@ function numberingDoubt(asked: Name, held: Name): number {
 }
 
 function nearFit(asked: Name, held: Name): NameFit {
-  if (asked.key === `${held.key}1` && asked.words.at(-1) === '1') return { kind: 'near', doubt: 2 };
+  if (asked.key === `${held.key}1` && /\D1$/.test(asked.exact)) return { kind: 'near', doubt: 2 };
   const doubt = Math.min(spellingDoubt(asked, held), wordingDoubt(asked, held));
   return { kind: 'near', doubt: doubt + numberingDoubt(asked, held) };
 }
@@ -90,11 +93,12 @@ function nearFit(asked: Name, held: Name): NameFit {
 function fitName(asked: WholeName, held: WholeName): NameFit {
   if (asked.key === held.key) return sameFit(asked, held);
   let best = nearFit(asked, held);
-  const consider = (doubt: number): void => {
+  const consider = (doubt: number, isShortened = false): void => {
     const margin = best.kind === 'near' && best.doubt > DOUBT.sure && doubt < 5 ? 0.5 : 0;
-    if (doubt < best.doubt + margin) best = { kind: 'part', doubt };
+    if (doubt < best.doubt + margin) best = { kind: 'part', doubt, isShortened };
   };
-  for (const part of held.parts) if (part.name.key === asked.key) consider(shortenedDoubt(part));
+  for (const part of held.parts)
+    if (part.name.key === asked.key) consider(shortenedDoubt(part), true);
   for (const part of asked.parts) {
     if (part.name.key === held.key) consider(lengthenedDoubt(part));
     // The same series with another subtitle, or the same subtitle under another name.

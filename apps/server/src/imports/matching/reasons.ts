@@ -42,7 +42,7 @@ export function reasonToAsk(best: Candidate, rival: Candidate | undefined): stri
   if (name.kind === 'near' && name.doubt > DOUBT.sure) return NO_EXACT_NAME;
   const objection = objectionText(best, best.objection);
   if (objection) return objection;
-  if (reading.doubt > DOUBT.sure)
+  if (reading.doubt > DOUBT.sure || (reading.mayLackSubtitle && !rival))
     return `The line says more than ${quoted(title)}, so it may name another title.`;
   if (name.kind === 'part') return objectionText(best, 'part')!;
   if (!rival || name.kind === 'near') return NO_EXACT_NAME;

@@ -105,6 +105,11 @@ export class TitleIndex {
     );
   }
 
+  /** Whether other titles go on from this name, with a subtitle or a number. */
+  startsSeries({ key }: Name): boolean {
+    return [`:${key}`, `=${key}2`].some(text => this.postings.first(1, hashText(text)).length);
+  }
+
   withId(key: string): CatalogTitle | undefined {
     return this.postings
       .first(MAX_NAMESAKES, hashText(key))

@@ -17,10 +17,11 @@ export function judgeHeading(
   const isTitle = isWellKnown && reading?.doubt === 0;
   const isYear = /^(?:19|20)\d\d$/.test(text);
   if (isMarked) return isTitle && !isWorded && !isYear ? 'either' : 'heading';
-  if (plain.isItem) return 'title';
 
   const { state, mediaType } = labelIn(text);
-  if (isWorded && (state ?? mediaType)) return isTitle && !isAboveList ? 'title' : 'heading';
+  const isLabel = isWorded && Boolean(state ?? mediaType);
+  if (plain.isItem) return isLabel && status !== 'matched' && !isTitle ? 'heading' : 'title';
+  if (isLabel) return isTitle && !isAboveList ? 'title' : 'heading';
   if (status === 'matched' || isTitle) return isYear && isAboveList ? 'heading' : 'title';
   if (isYear || (isWorded && (opensBlock || status === 'unmatched'))) return 'heading';
   if (!isAboveList) return 'title';

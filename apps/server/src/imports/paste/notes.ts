@@ -6,6 +6,8 @@ import { type Label, labelIn, MONTH } from './vocabulary';
 export interface Facts extends Label {
   year?: number;
   rating?: number | null;
+  /** The rating is in whole or half stars, as people rate and averages are not given. */
+  isStarred?: boolean;
   /** A season or an episode is named, so the title is a show. */
   hasSeason?: boolean;
 }
@@ -25,11 +27,18 @@ const AFTER_MARK = String.raw`(?<=^|[-–—,:;|(\[#] ?)`;
 const BEFORE_MARK = String.raw`(?= ?(?:$|[-–—,:;|()\[\]#!.]))`;
 const TYPE = '(?:film|movie|tv(?: show| series)?|show|(?:mini-?)?series|(?:audio)?book|novel)';
 const STATE = `(?:(?:re-?)?watched|seen(?: it)?|(?:re-?)?read|finished|done|completed|(?:currently |still |now )?(?:watching|reading)|in progress|(?:(?:want|need|plan|still) )?to[ -]?(?:watch|see|read)|must[ -](?:watch|see|read)|watchlist|tbr|un(?:watched|seen|read)|(?:not|haven['’]?t) (?:yet )?(?:seen|watched|read)(?: it)?(?: yet)?|dnf|dropped|abandoned|did(?: not|n['’]?t) finish)`;
-const DATE = String.raw`(?:\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.]\d{2,4}|(?:${DAY} ${MONTH}|${MONTH}\.? ${DAY})(?:,? ${YEAR})?|${MONTH} ${YEAR})`;
+const DATE = String.raw`(?:\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?(?:/\d\d?/|-\d\d?-|\.\d\d?\.)\d{2,4}|(?:${DAY} ${MONTH}|${MONTH}\.? ${DAY})(?:,? ${YEAR})?|${MONTH} ${YEAR})`;
 
 const nothing = (): Facts => ({});
 const yearIn = (text: string): Facts => ({ year: Number(/\d{4}/.exec(text)![0]) });
-const rating: NoteRule[1] = (text, habits) => ({ rating: readRating(text, habits) });
+const shortYearIn = (text: string): Facts => {
+  const year = Number(text.slice(1));
+  return { year: year + (year < 30 ? 2000 : 1900) };
+};
+const rating: NoteRule[1] = (text, habits) => ({
+  rating: readRating(text, habits),
+  isStarred: /star|[★⭐🌟✭*]|\/ ?5$/iu.test(text) && !/[.,](?![05]\b)\d/.test(text),
+});
 
 /** At each place in a line the first rule that fits applies. */
 const RULES: NoteRule[] = [
@@ -47,8 +56,10 @@ const RULES: NoteRule[] = [
   [String.raw`(?:(?:my )?(?:rating|rated|score):? ?)?(?:${SCALED_RATING})`, rating],
   [String.raw`(?:my )?(?:rating|rated|score):? ?${BARE_RATING}`, rating],
   [String.raw`(?<=[-–—:=|,] )${BARE_RATING}(?= ?\|?$)`, rating],
+  [String.raw`(?<= )['’]\d\d`, shortYearIn],
   [String.raw`${YEAR} ${TYPE}`, text => ({ ...yearIn(text), ...labelIn(text) })],
-  [String.raw`${YEAR}(?: ?[-–] ?(?:${YEAR}|\d\d(?![\d/.])|present|(?=\))))?`, yearIn],
+  // A line that opens with a year opens with its name, as in "1917 - 2019", and with no span of years.
+  [String.raw`${YEAR}(?:(?<!^\d{4}) ?[-–] ?(?:${YEAR}|\d\d(?![\d/.])|present|(?=\))))?`, yearIn],
   [
     String.raw`(?:s|seasons? ?|series )\d\d?(?: ?(?:e|ep|episode) ?\d{1,3})?(?: ?(?:[-–&+,]|to|and) ?s?\d\d?(?![\d/.]))*|\d\d?x\d\d|(?:all(?: \d\d?)?|\d\d?) seasons?|(?:first|second|third|last|final) season|season (?:one|two|three|four|five|six)`,
     () => ({ hasSeason: true }),
@@ -63,7 +74,7 @@ const RULES: NoteRule[] = [
   ],
   [`${AFTER_MARK}(?:${STATE}|${TYPE})${BEFORE_MARK}`, labelIn],
   [
-    `(?<= )(?:${STATE}|film|movie|tv show|tv series)$|^(?:(?:just )?(?:re-?)?watched|finished|(?:currently )?(?:watching|reading)|read|(?:want |need )?to (?:watch|see|read))(?= )`,
+    `(?<= )(?:${STATE}|film|movie|tv show|tv series)$|^(?:(?:just )?(?:re-?)?watched|finished|(?:currently )?(?:watching|reading)|read|watch|(?:want |need )?to (?:watch|see|read))(?= )`,
     labelIn,
   ],
   [String.raw`#\p{L}[\p{L}\d/-]*`, nothing],

@@ -42,9 +42,14 @@ export class Outline {
     );
     this.headings = [...this.headings.slice(0, closed < 0 ? MAX_DEPTH : closed), heading];
 
+    // "Films and TV" leaves the choice to the catalogue, which looks among films first.
+    const isMixed = !label.mediaType && /\b(?:film|movie)s?\b/i.test(text);
     const isLeavingBooks = this.mediaType === 'book' && label.verb === 'watch';
-    const type = typeUnder(label, isLeavingBooks ? this.chosenType : this.mediaType);
-    this.isTypeNamed = Boolean(label.mediaType) || (this.isTypeNamed && type === this.mediaType);
+    const type = isMixed
+      ? 'movie'
+      : typeUnder(label, isLeavingBooks ? this.chosenType : this.mediaType);
+    this.isTypeNamed =
+      Boolean(label.mediaType) || (this.isTypeNamed && !isMixed && type === this.mediaType);
     this.mediaType = type;
   }
 

@@ -17,6 +17,7 @@ import { Outline } from './outline';
 import type { IgnoredLine, PastedLine, PasteOptions, TitleLine } from './pasted-line';
 import { type RatingHabits, ratingHabitsOf } from './ratings';
 import { type LineSetting, readingsOf } from './readings';
+import { hasWords } from './remarks';
 import { type Piece, severalTitles } from './several-titles';
 import { Table } from './table';
 import { isHeadingWording, labelIn } from './vocabulary';
@@ -90,7 +91,7 @@ class PasteReader {
 
   private *readText(source: string, at: number): Generator<Result> {
     const plain = toPlainLine(source);
-    if (!plain.ids && !/[\p{L}\p{N}]/u.test(plain.text)) {
+    if (!plain.ids && !hasWords(plain.text)) {
       return yield ignored(
         plain.hasLink ? 'A link that names no title.' : 'No title on this line.',
       );
@@ -163,7 +164,9 @@ class PasteReader {
 
   private resultOf({ match, reading, fallback }: Piece): Result {
     const { query, facts } = reading ?? fallback;
-    const above = this.outline.state;
+    // Stars are the person's own, so a "reading list" that holds them is a log.
+    const isLogged = this.outline.state === 'watchlist' && facts.rating && facts.isStarred;
+    const above = isLogged ? 'watched' : this.outline.state;
     // An empty check box under "Watching" means not finished, rather than not started.
     const noted =
       facts.state === 'watchlist' && above === 'current' ? above : (facts.state ?? above);

@@ -2,6 +2,16 @@ import type { MediaType } from '@twinpicks/core';
 import { DOUBT, type OutsideIds, type Reading } from '../matching';
 import { type Facts, findNotes, mergeFacts, type Note, typeIn } from './notes';
 import type { RatingHabits } from './ratings';
+import {
+  couldBePeople,
+  creditIn,
+  doubtOf,
+  hasStars,
+  hasWords,
+  type Remark,
+  remarksAfter,
+  trimMarks,
+} from './remarks';
 import { soundsLikeRemark, typeUnder } from './vocabulary';
 
 export interface LineReading extends Reading {
@@ -29,20 +39,10 @@ interface Start {
 
 const MAX_STARTS = 6;
 const MAX_ENDS = 9;
-const MAX_CREATOR_WORDS = 8;
 
 const SEPARATOR =
   / [-–—=~|/]+>? ?|[-–] |[–—]|--|[,:;] |[.!?]+ | ?[([]|(?<=\S)["”] | (?:by|dir\.?|directed by|written by|from) | w\/ ?/gi;
-const EDGE_MARKS = /^[\s\-–—=~|/>,:;.!?"“”)\]]+|[\s\-–—=~|/>,:;"“”([]+$/g;
-const CREDIT =
-  /^(?:(?:directed|written|created|a (?:film|novel|book)) by|by|dir(?:ector)?[.:]?(?: by)?|author:?|from) /i;
 const LEADING_NUMBER = /^(?:\d{1,3}(?: ?[-–—:|,] ?| )|[([]\d{1,3}[)\]] |\d{4}[.)] )/;
-
-const trimMarks = (text: string): string => text.replace(EDGE_MARKS, '');
-const hasWords = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
-const isStars = (text: string): boolean => /[★⭐🌟✭*]/u.test(text);
-const couldBePeople = (text: string): boolean =>
-  /^\p{L}[\p{L}\p{M} .,'’&-]*$/u.test(text) && text.split(' ').length <= MAX_CREATOR_WORDS;
 
 /** Where the name may begin: after a list number, a date, a rating or its author. */
 function startsOf(text: string, notes: Note[], isNumbered = false): Start[] {
@@ -78,44 +78,20 @@ function endsOf(text: string, start: number, notes: Note[]): number[] {
   return [...ends.sort((a, b) => a - b).slice(0, MAX_ENDS), text.length];
 }
 
-/** The stretches of text after `end` that no note explains. */
-function remarksAfter(text: string, end: number, notes: Note[]): string[] {
-  const after = notes.filter(note => note.start >= end);
-  const edges = [end, ...after.flatMap(note => [note.start, note.end]), text.length];
-  return edges
-    .flatMap((from, at) =>
-      at % 2 ? [] : text.slice(from, edges[at + 1]).split(/[()[\]|]| [-–—] |[–—]/),
-    )
-    .map(trimMarks)
-    .filter(hasWords);
-}
-
-/** What follows a name may be a subtitle or a sequel's number, and then the name is another's. */
-function remarkDoubt(name: string, after: string, remark: string, type: MediaType): number {
-  const opening = after.slice(0, after.indexOf(remark));
-  // A year or a rating has already closed the name.
-  if (hasWords(opening) || isStars(opening)) return 0.5;
-  if (
-    /^(?:(?:part|pt|vol|volume|chapter|episode)\b|[\divx]+\b(?! \p{L}))/iu.test(remark) &&
-    !/^I\b/.test(remark)
-  )
-    return DOUBT.ask + 1;
-  if (/^(?:dir|directed|written|created)\b|^w\//i.test(remark)) return 1;
-  const isSetOff = /[-–—=~|([.!?,;:/"”]/.test(opening);
-  if (!isSetOff) return DOUBT.ask + 0.5;
-  const isBracketed = /[([]/.test(opening);
-  const isTitleCase =
-    (remark.match(/\b\p{Lu}\p{Ll}+/gu)?.length ?? 0) > 1 && !/\b\p{Ll}{4}/u.test(remark);
-  if (soundsLikeRemark(remark) && (isBracketed || !isTitleCase)) return 1;
-  if (
-    /^\p{Ll}/u.test(remark) &&
-    /\p{Lu}/u.test(name) &&
-    !opening.includes(':') &&
-    !CREDIT.test(remark)
-  )
-    return 1.5;
-  if (isBracketed && (type !== 'book' || /#|\bbook \d/i.test(remark))) return 1.5;
-  return DOUBT.ask;
+/** A year deep in a remark is when the title was seen, not when it came out. */
+function factsAround(
+  text: string,
+  notes: Note[],
+  start: number,
+  end: number,
+  remark?: Remark,
+): Facts[] {
+  const remarkAt = remark && soundsLikeRemark(remark.text) ? end + remark.opening.length : Infinity;
+  return notes
+    .filter(note => note.end <= start || note.start >= end)
+    .map(({ start: at, facts }) =>
+      at > remarkAt && text[at - 1] !== '(' ? { ...facts, year: undefined } : facts,
+    );
 }
 
 function readingsBetween(
@@ -128,64 +104,59 @@ function readingsBetween(
   const name = trimMarks(text.slice(start.at, end));
   if (!name && (text || !setting.ids)) return [];
   // Matching passes over signs, so stars left in a name would be lost as a rating.
-  if (
-    notes.some(
-      note =>
-        note.start >= start.at && note.end <= end && isStars(text.slice(note.start, note.end)),
-    )
-  )
-    return [];
-  const outside = notes.filter(note => note.end <= start.at || note.start >= end);
+  const inside = notes.filter(note => note.start >= start.at && note.end <= end);
+  if (inside.some(note => hasStars(text.slice(note.start, note.end)))) return [];
+
   const remarks = remarksAfter(text, end, notes);
-  // A year deep in a remark is when it was seen, not when it came out.
-  const remarkAt =
-    remarks[0] && soundsLikeRemark(remarks[0]) ? text.indexOf(remarks[0], end) : Infinity;
-  const facts = mergeFacts([
-    setting.facts,
-    ...outside.map(({ start: at, facts }) =>
-      at > remarkAt && text[at - 1] !== '(' ? { ...facts, year: undefined } : facts,
-    ),
-  ]);
+  const [remark] = remarks;
+  const facts = mergeFacts([setting.facts, ...factsAround(text, notes, start.at, end, remark)]);
   const mediaType = typeIn(facts) ?? typeUnder(facts, setting.mediaType);
-  const reading = (doubt: number, creator?: string, isCreatorGuessed = false): LineReading => ({
+  const { doubt, mayLackSubtitle } = remark
+    ? doubtOf(name, remark, mediaType)
+    : { doubt: end < text.length ? 0.25 : 0, mayLackSubtitle: false };
+  const plain: LineReading = {
     query: {
       names: [name],
       year: facts.year ?? null,
-      creators: creator ? [creator] : (setting.creators ?? []),
+      creators: setting.creators ?? [],
       mediaType,
       isTypeCertain: typeIn(facts) !== undefined,
       ...(setting.ids && { ids: setting.ids }),
       origin: 'typed',
     },
     doubt: start.doubt + doubt,
-    isCreatorGuessed,
+    mayLackSubtitle,
     facts,
-    hasRemark: remarks.length > 0 && !creator,
-  });
+    hasRemark: remark !== undefined,
+  };
+  if (start.creator) return [withCreator(plain, start.creator)];
 
-  const [remark] = remarks;
-  const doubt = remark
-    ? remarkDoubt(name, text.slice(end), remark, mediaType)
-    : end < text.length
-      ? 0.25
-      : 0;
-  if (start.creator) return [reading(doubt, start.creator, true)];
   const credited = remarks.slice(0, 2).flatMap((words): LineReading[] => {
-    const creator = words.replace(CREDIT, '').split(/[,.] (?=\p{Ll})/u)[0]!;
-    if (!couldBePeople(creator)) return [];
-    // Whoever follows "by" in a list of books is its author, and another author's book is wrong.
-    const isAuthor = mediaType === 'book' && /^(?:written )?by /i.test(words);
-    return [reading(words === remark ? 0.5 : doubt, creator, !isAuthor)];
+    const credit = creditIn(words);
+    if (!credit) return [];
+    return [
+      {
+        ...withCreator(plain, credit.creator),
+        doubt: words === remark ? start.doubt + 0.5 : plain.doubt,
+        mayLackSubtitle: words !== remark && mayLackSubtitle,
+        // Whoever follows "by" in a list of books is its author, and another author's book is wrong.
+        isCreatorGuessed: !(credit.isAuthor && mediaType === 'book'),
+        hasRemark: remarks.length > 1 || words.text.includes(', '),
+      },
+    ];
   });
-  const isAuthorNamed = credited.some(({ isCreatorGuessed }) => !isCreatorGuessed);
-  if (isAuthorNamed) return credited;
+  if (credited.some(({ isCreatorGuessed }) => !isCreatorGuessed)) return credited;
   // Two capitalised words after a book's name are likely its author, wherever the year stands.
   const mayBeAuthor =
     mediaType === 'book' &&
     credited.length > 0 &&
-    !remarks.some(soundsLikeRemark) &&
-    /^\p{Lu}\S* \p{Lu}/u.test(remark!);
-  return [reading(mayBeAuthor ? Math.max(doubt, DOUBT.ask + 1.5) : doubt), ...credited];
+    /^\p{Lu}\S* \p{Lu}/u.test(remark!.text) &&
+    !soundsLikeRemark(remark!.text);
+  return [mayBeAuthor ? { ...plain, doubt: DOUBT.ask + 1.5 } : plain, ...credited];
+}
+
+function withCreator(reading: LineReading, creator: string): LineReading {
+  return { ...reading, query: { ...reading.query, creators: [creator] }, isCreatorGuessed: true };
 }
 
 /** "Dune Frank Herbert" has no mark to cut at, so its last words are tried as its creator. */

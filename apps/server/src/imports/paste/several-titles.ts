@@ -7,7 +7,7 @@ export interface Piece extends ReadingMatch<LineReading> {
 }
 
 /** Stronger separators first. One inside brackets separates nothing. */
-const SEPARATORS = [/; ?/, / [•·] /, / \/ /, / \| /, /, (?:and |& )?|,(?=\p{L})/u].map(
+const SEPARATORS = [/; ?/, / [•·+] /, / \/ /, / \| /, /, (?:and |& )?|,(?=\p{L})/u].map(
   ({ source }) => new RegExp(`(?:${source})(?![^()]{0,60}\\))`, 'u'),
 );
 /** A name may hold the separator itself: "The Good, the Bad and the Ugly". */
@@ -61,8 +61,18 @@ export function severalTitles(
     ({ isWellKnown, match, reading }) => isWellKnown || (match.title && reading?.query.year),
   ).length;
   if (known < 2 || known * 2 < first.length) return null;
-  return (function* () {
-    yield* first;
-    yield* pieces;
-  })();
+  return eachTitleOnce(first, pieces);
+}
+
+/** A title may stand twice, under two of its names. */
+function* eachTitleOnce(...runs: Iterable<Piece>[]): Generator<Piece> {
+  const matchedIds = new Set<string>();
+  for (const run of runs) {
+    for (const piece of run) {
+      const id = piece.match.title?.id;
+      if (id && matchedIds.has(id)) continue;
+      if (id) matchedIds.add(id);
+      yield piece;
+    }
+  }
 }

@@ -29,7 +29,7 @@ const STATE_PHRASES: [NotedState, RegExp][] = [
   ['current', /\b(watching|reading|currently|current|in progress|ongoing|started|halfway)\b/],
   [
     'watched',
-    /\b((re)?watched|seen|(re)?read|finished|done|completed?|favou?rites?|favs|faves|loved|liked|diary|log)\b/,
+    /\b((re)?watched|seen|(re)?read|finished|done|completed?|favou?rites?|favs|faves|loved|(dis)?liked|hated|(didnt|did not) (like|enjoy)|enjoyed|diary|log)\b/,
   ],
 ];
 
@@ -94,6 +94,13 @@ export function isHeadingWording(text: string): boolean {
   return (
     /\p{L}/u.test(folded) &&
     wordsOf(rest).every(word => HEADING_WORDS.has(word) || typeOf(word) || DATE_WORD.test(word))
+  );
+}
+
+/** Whether a remark tells namesakes apart in a way that the catalogue cannot check. */
+export function namesVersion(text: string): boolean {
+  return /\b(?:remake|reboot|sequel|prequel|live.action|(?:new|old|other|second|third) one|version)\b/i.test(
+    text,
   );
 }
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, lt } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Services } from '../../services';
@@ -11,6 +12,7 @@ import { RowMatcher } from './row-matcher';
 import { Run, RunEnded } from './run';
 
 const JOB = 'import-matching';
+const LONGEST_WAIT_MS = 3000;
 const STALLED_AFTER_MS = 10_000;
 const FAILURE = 'Matching failed on our side, and nothing was saved. Try the import again.';
 
@@ -56,13 +58,19 @@ export function defineMatchingJob(services: Services): void {
   });
 }
 
+/** After a start or a load, a very large catalogue's index takes longer than a request should. */
+function isMatcherReady({ catalog }: Services): Promise<boolean> {
+  const tooLate = sleep(LONGEST_WAIT_MS, false, { ref: false });
+  return Promise.race([openMatcher(catalog).then(() => true), tooLate]).catch(() => false);
+}
+
 /** Matches an import whose status is `parsing`: a small one now, and any other in a job. */
 export async function startMatching(
   services: Services,
   importId: string,
   records: number,
 ): Promise<void> {
-  if (records <= MOST_SMALL_RECORDS) {
+  if (records <= MOST_SMALL_RECORDS && (await isMatcherReady(services))) {
     try {
       return await work(services, { importId }, false);
     } catch (err) {
