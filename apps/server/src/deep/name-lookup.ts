@@ -25,7 +25,9 @@ function titleKeys(title: CatalogTitle, at: number): string[] {
 
 function creatorKeys(creator: string): string[] {
   const folded = foldText(creator);
-  return [unspaced(folded), folded.split(' ').at(-1)!];
+  const words = folded.split(' ');
+  // A surname may be two words, as Le Guin is.
+  return [...new Set([unspaced(folded), words.at(-1)!, words.slice(-2).join('')])];
 }
 
 /** Both give positions in `titles`, the most popular first. */

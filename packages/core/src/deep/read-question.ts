@@ -1,9 +1,11 @@
 import type { MediaType } from '../catalog';
 import { creatorWish, titleWish, topicWish, type NameLookup } from './names';
+import { CARRIES_NEGATION, LATE_NEGATION, NEGATION } from './negation';
 import type { Found } from './phrases';
 import { genreWish } from './phrases/genres';
+import { NUMBER } from './phrases/numbers';
 import { eitherWish, type Wish } from './wish';
-import { NEGATION, readMediaNoun, WishFinder } from './wish-finder';
+import { readMediaNoun, WishFinder } from './wish-finder';
 import { BREAK, isFiller, opening, splitWords, textOf, wordCount, type Word } from './words';
 
 export interface QuestionReading {
@@ -15,7 +17,8 @@ export interface QuestionReading {
 
 /** Turns of phrase whose words would otherwise be taken for a negation, a "like" or a media type. */
 const IDIOM = opening(
-  '(?:id|wed|would|feel|feeling) (?:like|love)|show (?:me|us)|why not|(?:no|much|little|some) time(?! travel)|dont (?:mind|care|know)|not sure|' +
+  '(?:id|wed|would|feel|feeling) (?:like|love)|show (?:me|us)|why not|(?:no|much|little|some) time(?! travel)|(?:dont|wouldnt) (?:mind|know|say no to)|dont care(?! for)|not sure|' +
+    `cant (?:go wrong|decide|choose|wait|beat|sleep|get enough)|(?:${NUMBER}) (?:year|yr)s? olds?|` +
     '(?:not|never|havent|hasnt) (?:yet |already )?(?:seen|watched|read)|watch(?:ed|ing)?',
 );
 const LIKE = opening(
@@ -27,6 +30,7 @@ const BY = opening('(?:by|director|author|filmmaker)(?: the)?');
 const ABOUT = opening('(?:about|involving|featuring|starring|set (?:in|on|during))(?: an?| the)?');
 /** What may stand between two wishes of a list. */
 const JOINER = /^(?:, )?(or|and|nor|,)(?: (?:an?|the|anything|maybe|from|by|on))*$/;
+const ENDS_NEGATION = [BREAK, 'but', 'just', 'only', 'maybe', 'give'];
 
 class Reader {
   readonly wishes: Wish[] = [];
@@ -52,10 +56,11 @@ class Reader {
     };
     const idiom = lengthOf(IDIOM);
     if (idiom) return idiom;
-    const found = this.findWish(rest, lengthOf);
+    const isPreference = this.isPreference(rest);
+    const found = isPreference ? undefined : this.findWish(rest, lengthOf);
     if (found) return this.take(found);
 
-    const negation = lengthOf(NEGATION);
+    const negation = isPreference ? 1 : lengthOf(NEGATION);
     if (negation) {
       this.isNegating = true;
       return negation;
@@ -67,8 +72,21 @@ class Reader {
     }
     const { text, typed } = rest[0]!;
     if (!isFiller(text)) this.unread.push(typed);
-    if (!isFiller(text) || [BREAK, 'but', 'just', 'only'].includes(text)) this.isNegating = false;
+    const endsNegation = isFiller(text)
+      ? ENDS_NEGATION.includes(text)
+      : !lengthOf(CARRIES_NEGATION);
+    if (endsNegation) this.isNegating = false;
     return 1;
+  }
+
+  /** "Comedy over drama". */
+  private isPreference(rest: Word[]): boolean {
+    return (
+      rest[0]!.text === 'over' &&
+      this.lastEnd === this.at &&
+      this.wishes.at(-1)?.kind === 'genre' &&
+      this.finder.phrase(rest.slice(1))?.wish.kind === 'genre'
+    );
   }
 
   private findWish(rest: Word[], lengthOf: (pattern: RegExp) => number): Found | undefined {
@@ -79,7 +97,8 @@ class Reader {
       return found && { ...found, length: length + found.length };
     };
     const likeOrBy = (words: Word[]): Found | undefined =>
-      longer(finder.title(words, 'like'), finder.creator(words, false));
+      longer(finder.title(words, 'like'), finder.creator(words, false)) ??
+      finder.titleOfType(words);
     const unlike = after(UNLIKE, likeOrBy);
     if (unlike) this.isNegating = true;
     return (
@@ -90,7 +109,7 @@ class Reader {
       after(ABOUT, words => this.topic(words, rest[0]!.text === 'set')) ??
       finder.catalogueGenre(rest) ??
       this.bareName(rest) ??
-      finder.qualifier(rest)
+      (this.isNegating && lengthOf(CARRIES_NEGATION) ? undefined : finder.qualifier(rest))
     );
   }
 
@@ -111,7 +130,8 @@ class Reader {
       title && (title.length > 1 || rest[0]!.isProper || this.words[this.at - 1]?.text === 'not');
     const run = finder.freeRun(rest);
     const isSubject =
-      run.length && /^(no|without|avoid|or|nor)$/.test(this.words[this.at - 1]!.text);
+      run.length &&
+      /^(no|without|avoid|hates?|dislikes?|or|nor)$/.test(this.words[this.at - 1]!.text);
     return (
       longer(finder.creator(rest, false), isName ? title : undefined) ??
       finder.catalogueGenre(rest) ??
@@ -151,8 +171,13 @@ class Reader {
     const joiner =
       this.joiner() === BREAK ? /^(?:, \S+ )*(?:, )?(or|nor|and) /.exec(ahead)?.[1] : this.joiner();
     const isSameKind = last?.kind === wish.kind;
+    // "I hate gore and horror".
+    const isNextSubject = joiner === 'and' && last?.kind === 'topic' && wish.kind === 'genre';
+    const late = LATE_NEGATION.exec(ahead)?.[0];
     const isNegated =
-      this.isNegating || (last?.isNegated && (joiner === 'or' || (!!joiner && isSameKind)));
+      this.isNegating ||
+      !!late ||
+      (last?.isNegated && (joiner === 'or' || (!!joiner && (isSameKind || isNextSubject))));
     const isChoice = joiner === 'or' || ['creator', 'like', 'services'].includes(wish.kind);
     if (isNegated) this.wishes.push({ ...wish, isNegated, guess: undefined });
     else if (isSameKind && isChoice && !last.isNegated)
@@ -160,8 +185,8 @@ class Reader {
     else this.wishes.push(wish);
     if (!isNegated) this.finder.context.model ??= wish.models?.[0];
     this.isNegating = false;
-    this.lastEnd = this.at + length;
-    return length;
+    this.lastEnd = this.at + length + (late ? wordCount(late) : 0);
+    return this.lastEnd - this.at;
   }
 }
 

@@ -7,16 +7,11 @@ import {
   topicWish,
   type NameLookup,
 } from './names';
+import { NEGATION } from './negation';
 import { readPhrase, type Found } from './phrases';
 import { genreWish } from './phrases/genres';
 import type { PhraseContext } from './phrases/phrase';
 import { BREAK, isFiller, opening, textOf, wordCount, type Word } from './words';
-
-export const NEGATION = opening(
-  'not|no|nothing|never|non|none|neither|nor|without|except|excluding|avoid(?:ing)?|skip|minus|' +
-    'hates?|dislikes?|isnt|arent|dont|doesnt|wont|cant stand|(?:sick|tired|bored) (?:of|with)|' +
-    'anything but|other than|rather than|instead of|apart from|besides',
-);
 
 const MEDIA_NOUNS: [MediaType, RegExp][] = [
   ['movie', opening('films?|movies?|flicks?')],
@@ -77,7 +72,11 @@ export class WishFinder {
     return words.slice(0, length);
   }
 
-  title(words: readonly Word[], as: 'like' | 'title'): Found | undefined {
+  title(
+    words: readonly Word[],
+    as: 'like' | 'title',
+    type = this.context.mediaType,
+  ): Found | undefined {
     const found = longestOpening(words, (name, length): Title[] | undefined => {
       const taken = words.slice(0, length);
       const hasCapital = taken.some(word => word.isProper);
@@ -85,9 +84,11 @@ export class WishFinder {
       const isOrdinary = !taken.some((_, at) => this.isFree(words.slice(at)));
       const isOnePhrase = this.phrase(words)?.length === length;
       if (as === 'title' && isOnePhrase) return undefined;
-      if (isOrdinary && !hasCapital && (isOnePhrase || !this.isFullName(taken))) return undefined;
+      const isYear = isOnePhrase && /^\d{4}$/.test(name);
+      if (isOrdinary && !hasCapital && !isYear && (isOnePhrase || !this.isFullName(taken)))
+        return undefined;
       if (words[length]?.isProper && this.isFree(words.slice(length))) return undefined;
-      const titles = this.lookup.titles(name, this.context.mediaType);
+      const titles = this.lookup.titles(name, type);
       return titles.length ? titles : undefined;
     });
     if (!found) return undefined;
@@ -99,6 +100,13 @@ export class WishFinder {
       wish: as === 'like' ? likeWish(title) : titleWish(title),
       length: found.length + (ofYear ? wordCount(said) : 0),
     };
+  }
+
+  /** "The book Dune", which says nothing of the media type that is wanted. */
+  titleOfType(words: readonly Word[]): Found | undefined {
+    const noun = words[0]?.text === 'the' ? readMediaNoun(words.slice(1)) : undefined;
+    const found = noun && this.title(words.slice(1 + noun.length), 'like', noun.type);
+    return found && { ...found, length: 1 + noun.length + found.length };
   }
 
   /** `isSure` says that a name must follow. Otherwise a lone word has to look like one. */

@@ -13,7 +13,10 @@ export const BREAK = ',';
 export function splitWords(question: string): Word[] {
   const spelt = question
     .replace(/(\d)\.(\d)/g, '$1point$2')
-    .replace(/(\d)\s*[-–]\s*(\d)/g, '$1 to $2')
+    .replace(/\b(\d),(\d{3})\b/g, '$1$2')
+    .replace(/(\ds?)\+/g, '$1 plus ')
+    .replace(/(\d['’]?s?)\s*[-–]\s*['’]?(\d)/g, '$1 to $2')
+    .replace(/(\p{L}+)-free\b/gu, 'no $1')
     .replace(/<=?/g, ' under ')
     .replace(/>=?/g, ' over ')
     .replace(/(\p{L})\/(\p{L})/gu, '$1 or $2');

@@ -42,7 +42,25 @@ function spanOf(text = '', thisYear: number): [number, number] {
 
 const PARTS_OF_A_DECADE = { early: [0, 4], mid: [3, 6], late: [5, 9] } as const;
 
+const AGE = `(${NUMBER}) (year|decade)s?`;
+
+const yearsIn = (count = '1', unit = 'year'): number =>
+  Math.round(numberOf(count) * (unit === 'year' ? 1 : 10));
+
 export const ERA_PHRASES: Phrase[] = [
+  [
+    opening(`older than ${AGE}(?: old)?|(?:over|more than) ${AGE} (?:old|ago)`),
+    (groups, { thisYear }) =>
+      yearsWish(-Infinity, thisYear - yearsIn(...groups.filter(Boolean)) - 1),
+  ],
+  [
+    opening(`at least ${AGE} (?:old|ago)`),
+    (groups, { thisYear }) => yearsWish(-Infinity, thisYear - yearsIn(...groups)),
+  ],
+  [
+    opening(`(?:under|less than|at most|up to) ${AGE} (?:old|ago)`),
+    (groups, { thisYear }) => yearsWish(thisYear - yearsIn(...groups), Infinity),
+  ],
   [
     opening(`between ${TIME} and ${TIME}|${TIME} (?:to|until|through) ${TIME}`),
     (groups, { thisYear }) => {
@@ -59,7 +77,9 @@ export const ERA_PHRASES: Phrase[] = [
     ([time], { thisYear }) => yearsWish(spanOf(time, thisYear)[1] + 1, Infinity),
   ],
   [
-    opening(`since ${TIME}|${TIME} (?:onwards?|(?:or|and) (?:later|newer|after)|on(?= ,|$))`),
+    opening(
+      `since ${TIME}|${TIME} (?:onwards?|plus(?! (?:an?|some))|(?:or|and) (?:later|newer|after)|on(?= ,|$))`,
+    ),
     ([a, b], { thisYear }) => yearsWish(spanOf(a ?? b, thisYear)[0], Infinity),
   ],
   [
@@ -77,8 +97,7 @@ export const ERA_PHRASES: Phrase[] = [
   [opening(TIME), ([time], { thisYear }) => yearsWish(...spanOf(time, thisYear))],
   [
     opening(`(?:last|past) (?:(${NUMBER}) )?(year|decade)s?`),
-    ([count = '1', unit], { thisYear }) =>
-      yearsWish(thisYear - Math.round(numberOf(count) * (unit === 'year' ? 1 : 10)), Infinity),
+    (groups, { thisYear }) => yearsWish(thisYear - yearsIn(...groups), Infinity),
   ],
   [
     opening('this (year|decade|century)'),

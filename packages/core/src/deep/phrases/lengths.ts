@@ -26,7 +26,7 @@ function amountOf(text: string): number {
 
 function lengthWish(isPages: boolean, from: number, to: number): Wish {
   const span = !from ? `up to ${to}` : to === Infinity ? `at least ${from}` : `${from} to ${to}`;
-  const opposite = !from ? `over ${to}` : to === Infinity ? `under ${from}` : `not ${span}`;
+  const opposite = !from ? `over ${to}` : to === Infinity ? `up to ${from - 1}` : `not ${span}`;
   const unit = isPages ? 'pages' : 'minutes';
   return {
     ...rangeWish(
@@ -63,12 +63,20 @@ export const LENGTH_PHRASES: Phrase[] = [
   ],
   bounded(`(?:under|below|sub|(?:less|shorter|fewer) than) ${LENGTH}`, n => [0, n - 1]),
   bounded(`(?:no|not|nothing) (?:over|(?:more|longer) than) ${LENGTH}`, n => [0, n]),
-  bounded(`(?:over|above|(?:more|longer) than) ${LENGTH}`, n => [n + 1, Infinity]),
+  bounded(`(?:over|above|beyond|exceed(?:s|ing)?|(?:more|longer) than) ${LENGTH}`, n => [
+    n + 1,
+    Infinity,
+  ]),
   bounded(
     `(?:at least|minimum(?: of)?) ${LENGTH}|${LENGTH} (?:or (?:more|longer)|plus|minimum)`,
     n => [n, Infinity],
   ),
-  bounded(`(?:about|around|roughly|approximately) ${LENGTH}`, n => [
+  [
+    opening(`(${NUMBER}) plus (${HOURS}|${MINUTES}|pages?)(?: long)?`),
+    ([count, unit = '']) =>
+      lengthWish(unit.includes('page'), amountOf(`${count} ${unit}`), Infinity),
+  ],
+  bounded(`(?:about|around|roughly|approximately) ${LENGTH}|${LENGTH} (?:or so|ish)`, n => [
     Math.round(n * (1 - ROUGHLY)),
     Math.round(n * (1 + ROUGHLY)),
   ]),

@@ -12,12 +12,14 @@ const NUMBER_WORDS = new Map(
     eight: 8,
     nine: 9,
     ten: 10,
+    twelve: 12,
     fifteen: 15,
     twenty: 20,
     thirty: 30,
     forty: 40,
     fifty: 50,
     sixty: 60,
+    seventy: 70,
     eighty: 80,
     ninety: 90,
     'couple of': 2,
@@ -25,7 +27,15 @@ const NUMBER_WORDS = new Map(
   }),
 );
 
-export const NUMBER = `\\d+(?:point\\d+)?|${[...NUMBER_WORDS.keys()].join('|')}`;
+const UNITS = 'one|two|three|four|five|six|seven|eight|nine';
+const TENS = `(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)(?: (?:${UNITS}))?`;
+const HUNDREDS = `(?:(?:a|${UNITS}) )?hundred(?: (?:and )?(?:${TENS}|ten|fifteen))?`;
 
-export const numberOf = (text: string): number =>
-  NUMBER_WORDS.get(text) ?? Number(text.replace('point', '.'));
+export const NUMBER = `\\d+(?:point\\d+)?|${HUNDREDS}|${TENS}|${[...NUMBER_WORDS.keys()].join('|')}`;
+
+export function numberOf(text: string): number {
+  if (/^\d/.test(text)) return Number(text.replace('point', '.'));
+  const add = (sum: number, word: string): number =>
+    word === 'hundred' ? (sum || 1) * 100 : sum + (NUMBER_WORDS.get(word) ?? 0);
+  return NUMBER_WORDS.get(text) ?? text.split(' ').reduce(add, 0);
+}
