@@ -1,7 +1,8 @@
-import { lengthClassOf, recsApi } from '@twinpicks/core';
+import { lengthClassOf, rankApi, recsApi } from '@twinpicks/core';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { DAY } from '../clock';
+import { stamp } from '../testing/api-client';
 import { useTestServer } from '../testing/use-test-server';
 import { recItems, recRequests } from './tables';
 import { pickedIds, variedTitles } from './testing';
@@ -47,6 +48,23 @@ describe('quick recs', () => {
     expect((await ask(user)).items.map(item => item.title.genres[0])).toEqual(
       Array(5).fill('Horror'),
     );
+  });
+
+  it('follows matchups among titles that have no rating', async () => {
+    const [horror, drama] = [ofGenre('Horror').slice(0, 6), ofGenre('Drama').slice(0, 6)];
+    for (const [winners, losers] of [
+      [horror, drama],
+      [drama, horror],
+    ]) {
+      const user = await userWith([...horror, ...drama]);
+      for (const { id: winnerId } of winners) {
+        for (const { id: loserId } of losers) {
+          await user.call(rankApi.record, { body: { ...stamp(), winnerId, loserId } });
+        }
+      }
+      const { items } = await ask(user);
+      expect(items.map(item => item.title.genres[0])).toEqual(Array(5).fill(winners[0].genres[0]));
+    }
   });
 
   it('does not bring back a dismissed or listed title', async () => {
