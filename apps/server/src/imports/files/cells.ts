@@ -22,6 +22,7 @@ export interface WrittenRating {
 
 export function readRating(cell: string): WrittenRating | null {
   const text = cell
+    .replace(/(?<=[*★⭐]\s?|\d\s)1\/2$/u, '½')
     .replace(/[\s\ufe0f]/g, '')
     .replace(',', '.')
     .toLowerCase();
@@ -52,9 +53,21 @@ export function readState(cell: string): MarkState | undefined {
   return STATE_WORDS.find(([pattern]) => pattern.test(text))?.[1];
 }
 
+const SHELF_WORDS: [RegExp, MarkState][] = [
+  [/(not|didnt|never) finish|unfinished|dnf|abandon|drop|gave up|quit/, 'skipped'],
+  [/\b(not|never|havent|want|wanna|need|should|must|plan|to (be|read|watch|see))\b/, 'watchlist'],
+  [/\b(on hold|paused|ongoing|caught up|re ?(watching|reading))\b/, 'watching'],
+  [
+    /\b(seen|saw|viewed|read|watched|finished|re ?(watch(ed)?|read)|loved|(dis)?liked|hated|favou?rites?|once|twice)\b/,
+    'watched',
+  ],
+];
+
 /** What a shelf of the user's own most likely means. */
-export const likelyStateOfShelf = (shelf: string): MarkState =>
-  /not finish|dnf|abandon|drop|gave up|quit/.test(foldText(shelf)) ? 'skipped' : 'watchlist';
+export function likelyStateOfShelf(shelf: string): MarkState {
+  const text = foldText(shelf);
+  return SHELF_WORDS.find(([pattern]) => pattern.test(text))?.[1] ?? 'watchlist';
+}
 
 export type TitleKind = MediaType | 'episode' | 'other';
 

@@ -19,6 +19,8 @@ export interface Layout {
   scale: RatingScale | null;
   /** For a record that names no state: known from the source, or assumed. */
   unstated: MarkState | StateGroup | null;
+  /** Nothing says whose its ratings are, so one proves no viewing. */
+  mayHoldCrowdRatings?: boolean;
   /** A table about a Letterboxd list, the list's films, or anything else. */
   role?: 'listHead' | 'list';
 }
@@ -57,22 +59,31 @@ function letterboxdState(columns: Columns, file: FileContext): MarkState | State
 }
 
 function scaleInHeader(key = ''): RatingScale | null {
-  if (key.includes('star') || key.endsWith('5')) return 5;
-  if (key.endsWith('100')) return 100;
-  return key.endsWith('10') ? 10 : null;
+  const scale = /(5|10|100)(?:stars)?$/.exec(key)?.[1];
+  if (scale) return Number(scale) as RatingScale;
+  return key.includes('star') ? 5 : null;
+}
+
+/** What the headers alone say that the file holds. */
+function typeInHeader(keys: string[], nameKey = ''): MediaType | undefined {
+  const hasAny = (pattern: RegExp): boolean => keys.some(key => pattern.test(key));
+  if (/film|movie/.test(nameKey)) return 'movie';
+  if (/book|novel/.test(nameKey) || hasAny(/^(primary)?author(s|name)?$|^isbn(1[03])?$/))
+    return 'book';
+  // "Series title" also heads lists of films.
+  return /show|^tv|^series$/.test(nameKey) ? 'tv' : undefined;
 }
 
 export function recogniseLayout(header: string[], file: FileContext): Layout {
   const keys = header.map(headerKey);
   const has = (...wanted: string[]): boolean => wanted.every(key => keys.includes(key));
-  const { link, list, titleId, isOwn, ...columns } = findColumns(keys);
+  const { link, list, titleId, isOwn, ...columns } = findColumns(header);
   const headerScale = scaleInHeader(keys[columns.rating ?? -1]);
-  const isOfBooks = ['author', 'authors', 'isbn', 'isbn13'].some(key => has(key));
   const generic: Layout = {
     format: GENERIC_FORMAT,
     columns,
     width: header.length,
-    mediaType: isOfBooks ? 'book' : file.mediaType,
+    mediaType: typeInHeader(keys, keys[columns.name ?? -1]) ?? file.mediaType,
     scale: headerScale,
     unstated: plainGroup(file),
   };
@@ -105,6 +116,7 @@ export function recogniseLayout(header: string[], file: FileContext): Layout {
   if (has('readstatus', 'starrating')) return { ...books, format: 'StoryGraph' };
   return {
     ...generic,
+    mayHoldCrowdRatings: !/^(your|my|personal|our)/.test(keys[columns.rating ?? -1] ?? ''),
     columns: { ...columns, goodreads: has('goodreadsid') ? columns.goodreads : undefined },
   };
 }

@@ -71,9 +71,55 @@ test.each([
     'Title,Read Status,Star Rating,Last Date Read\nDune,read,4.5,2020/01/02',
     { rating: 9, watchedOn: '2020-01-02' },
   ],
-  ['CSV file', 'a.csv', 'Film,Seen,Score\nHeat,no,4', { state: 'watchlist', bareRating: 4 }],
+  ['CSV file', 'a.csv', 'Film,Seen,Score\nHeat,yes,4', { state: 'watched', bareRating: 4 }],
 ])('reads %s', (format, path, content, fact) => {
   expect(read(content, path)).toMatchObject({ format, drafts: [{ facts: [fact] }] });
+});
+
+test.each([
+  ['Title,My Rating /10\nHeat,4', { rating: 4 }],
+  ['Title (English),Rating (0-10)\nHeat,4', { rating: 4 }],
+  ['Title,Rating (out of 5 stars)\nHeat,4', { rating: 8 }],
+  ['Title,Stars (1 to 10)\nHeat,4', { rating: 4 }],
+  ['Title,Rating,Rating10\nHeat,2,4', { rating: 4 }],
+  ['series_title,Personal Rating\nHeat,4', { bareRating: 4 }],
+  ['Title,Rating (IMDb),Score\nHeat,8.3,4', { bareRating: 4 }],
+  ['Title,Rating5\nHeat,3 1/2', { rating: 7 }],
+  ['Title,Rating\nHeat,***1/2', { rating: 7 }],
+  ['Title,Watched\nHeat,March 2020', { state: 'watched' }],
+  ['Title,Exclusive Shelf,Date Read\nDune,owned,2019/03/03', { state: 'watched' }],
+  ['Title,Status,My Rating\nHeat,To watch,8', { bareRating: 8 }],
+])('reads %j', (content, fact) => expect(read(content).drafts[0].facts).toMatchObject([fact]));
+
+test.each([
+  ['Book,Rating', 'book'],
+  ['Title,Primary Author', 'book'],
+  ['Show,Rating', 'tv'],
+  ['Film,Author', 'movie'],
+])('the header %s says that a file holds the type %s', (header, mediaType) => {
+  expect(read(`${header}\nEmma,`).mediaType).toBe(mediaType);
+});
+
+test.each([
+  ['Already seen', 'watched'],
+  ['Rewatch', 'watched'],
+  ['favorites', 'watched'],
+  ['Never seen', 'watchlist'],
+  ['to-read-next', 'watchlist'],
+  ['On hold', 'watching'],
+  ['Dropped', 'skipped'],
+])('the shelf “%s” is assumed to mean %s', (shelf, state) => {
+  expect(read(`Title,Status\nHeat,${shelf}`).assumptions.states).toMatchObject([{ state }]);
+});
+
+test.each([
+  ['films.csv', 'Title,Status,Rating\nHeat,To watch,8.3'],
+  ['films.csv', 'Title,Seen,Score\nHeat,no,8.3'],
+  ['watchlist.csv', 'Title,Rating\nHeat,8.3'],
+])('a rating beside an unseen title is not taken as the user’s: %s %j', (path, content) => {
+  const [{ facts, warning }] = read(content, path).drafts;
+  expect(facts[0].rating ?? facts[0].bareRating).toBeUndefined();
+  expect(warning).toContain('8.3');
 });
 
 test('a bad row costs only that row', () => {

@@ -147,20 +147,33 @@ export class RecordReader {
     if (this.layout.format === OWN_FORMAT)
       return { fact: { ...fact, ratedOn, state, isExact: true } };
 
+    const saysYes = cells.isYes(word) || (word === tick && /\b(19|20)\d\d\b/.test(tick));
+    fact.state = state ?? (saysYes ? 'watched' : cells.isNo(word) ? 'watchlist' : undefined);
+    const shelf = word.toLowerCase().slice(0, LONGEST_SHELF).toWellFormed();
+    const likelyState = shelf ? cells.likelyStateOfShelf(shelf) : 'watchlist';
+    // A date proves the viewing, unless the shelf says that it was given up or is under way.
+    if (watchedOn && likelyState !== 'skipped' && likelyState !== 'watching')
+      fact.state ??= 'watched';
+    const isUnstated = !fact.state && !word && this.layout.columns.isWatched === undefined;
+    const { unstated } = this.layout;
+    const presumed = isUnstated && typeof unstated === 'object' ? unstated?.state : fact.state;
+    if (presumed === 'watchlist' && !watchedOn) this.dropCrowdRating(fact);
+
     // A log's rating is as old as the viewing, however late it was typed in.
     if (fact.rating ?? fact.bareRating) fact.ratedOn = ratedOn ?? watchedOn ?? markedOn;
-    fact.state =
-      state ?? (cells.isYes(word) ? 'watched' : cells.isNo(word) ? 'watchlist' : undefined);
-    if (watchedOn && !this.cell('state')) fact.state ??= 'watched';
     if (fact.state === 'watched' || fact.rating) fact.markedOn = watchedOn ?? ratedOn ?? markedOn;
     if (fact.state) return { fact };
-    if (!word && this.layout.columns.isWatched === undefined) return this.unstated(fact);
-    const shelf = word.toLowerCase().slice(0, LONGEST_SHELF).toWellFormed();
+    if (isUnstated) return this.unstated(fact);
     const label = shelf ? `Marked “${shelf}”` : 'Not ticked as watched';
-    return {
-      fact,
-      group: { group: `shelf:${shelf}`, label, state: cells.likelyStateOfShelf(shelf) },
-    };
+    return { fact, group: { group: `shelf:${shelf}`, label, state: likelyState } };
+  }
+
+  /** Beside a title that is still to be seen, a rating is most likely a site's average. */
+  private dropCrowdRating(fact: ImportFact): void {
+    if (!this.layout.mayHoldCrowdRatings || !(fact.rating ?? fact.bareRating)) return;
+    delete fact.rating;
+    delete fact.bareRating;
+    this.warning = `It is on your watchlist, so the rating “${this.cell('rating')}” is not taken as yours.`;
   }
 
   private unstated(fact: ImportFact): { fact: ImportFact; group?: StateGroup } {
