@@ -8,7 +8,8 @@ import { startMatching } from './review/matching-job';
 import { exportLibrary } from './saving/export';
 import type { MatchedRows } from './saving/matched-rows';
 import { previewImport } from './saving/preview';
-import { saveImport, undoImport } from './saving/save';
+import { saveImport } from './saving/save';
+import { undoImport } from './saving/undo';
 import type { StoredImport } from './tables';
 
 export function saveRoutes(router: Router, services: Services, matchedRows: MatchedRows): void {

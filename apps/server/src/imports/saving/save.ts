@@ -1,19 +1,13 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import {
-  mergeImportRows,
-  revertMarkChange,
-  type ImportEffects,
-  type MarkChange,
-} from '@twinpicks/core';
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { mergeImportRows, type ImportEffects, type MarkChange } from '@twinpicks/core';
 import chunk from 'lodash/chunk.js';
 import type { UserRow } from '../../accounts/tables';
 import { changeLibrary } from '../../library/change-library';
 import { readMarks, writeMarks } from '../../library/mark-rows';
-import { importList, undoImportedList, type ImportedList } from '../../lists/imported-lists';
+import { importList, type ImportedList } from '../../lists/imported-lists';
 import type { Services } from '../../services';
 import { lockImport, refusedNow, updateImport } from '../import-store';
-import { pack, unpack } from '../packing';
+import { pack } from '../packing';
 import { readingOf } from '../review/reading';
 import { importChanges, type StoredImport } from '../tables';
 import type { MatchedRows } from './matched-rows';
@@ -21,10 +15,9 @@ import { OfferedLists } from './offered-lists';
 import { mediaTypesOf } from './preview';
 
 const MARKS_A_WRITE = 1000;
-const LAST_POSITION = 2 ** 31 - 1;
 
 /** One step of a save, as its undo reads it back. */
-interface Step {
+export interface Step {
   marks?: MarkChange[];
   lists?: ImportedList[];
 }
@@ -84,48 +77,6 @@ export async function saveImport(
     return {
       found: await updateImport(tx, found.id, { status: 'saved', ...changes }),
       saved: { ...saved, lists: lists.length },
-    };
-  });
-}
-
-/** Takes the steps of every save back, the last first. */
-export async function undoImport(
-  { db, clock }: Services,
-  seen: StoredImport,
-): Promise<{ found: StoredImport; restored: number }> {
-  if (!seen.savedAt) return { found: seen, restored: 0 };
-  return changeLibrary(db, seen.userId, async writer => {
-    const { tx, userId } = writer;
-    const { id } = await lockImport(tx, seen);
-    const restored = new Set<string>();
-    const ofImport = eq(importChanges.importId, id);
-    for (let position = LAST_POSITION; ; await yieldToRequests()) {
-      const [step] = await tx
-        .select()
-        .from(importChanges)
-        .where(and(ofImport, lt(importChanges.position, position)))
-        .orderBy(desc(importChanges.position))
-        .limit(1);
-      if (!step) break;
-      position = step.position;
-      const { marks = [], lists = [] } = unpack<Step>(step.packed);
-      for (const list of lists.toReversed()) await undoImportedList(writer, list);
-      const current = await readMarks(
-        tx,
-        userId,
-        marks.map(({ after }) => after.titleId),
-      );
-      const reverted = current
-        .map((mark, at) => revertMarkChange(mark, marks[at]!))
-        .filter((mark, at) => mark !== current[at]);
-      await writeMarks(writer, reverted);
-      for (const { titleId } of reverted) restored.add(titleId);
-    }
-    await tx.delete(importChanges).where(ofImport);
-    const changes = { savedRevision: null, savedAt: null, undoneAt: clock.now() };
-    return {
-      found: await updateImport(tx, id, { status: 'review', ...changes }),
-      restored: restored.size,
     };
   });
 }
