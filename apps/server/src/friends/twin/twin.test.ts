@@ -1,6 +1,14 @@
-import { friendsApi, libraryApi, rankApi, twinInHub, type Comparison } from '@twinpicks/core';
+import {
+  friendsApi,
+  importsApi,
+  libraryApi,
+  rankApi,
+  twinInHub,
+  type Comparison,
+} from '@twinpicks/core';
 import { describe, expect, test, vi } from 'vitest';
 import { storeTitles } from '../../catalog/store-titles';
+import { RATINGS_HEADER, uploadForReview } from '../../imports/testing';
 import { stamp } from '../../testing/api-client';
 import type { TestUser } from '../../testing/test-server';
 import { makeTitle } from '../../testing/titles';
@@ -73,6 +81,17 @@ describe('the score', () => {
       body: { ...stamp(), undoneOpId: swipe.opId },
     });
     expect((await twin(me, them)).overall).toBeNull();
+  });
+
+  test('is current after an import and its undo', async () => {
+    const [me, them] = await friendsWho([9, 7, 5], []);
+    expect((await twin(me, them)).shared).toBe(0);
+    const rows = [1, 2, 3].map(n => `2020-01-01,Film ${n},${1963 + n},,${5 - n}`);
+    const { params } = await uploadForReview(them, [RATINGS_HEADER, ...rows].join('\n'));
+    await them.call(importsApi.save, { params });
+    expect((await twin(me, them)).hubs.movie).toMatchObject({ shared: 3, agreement: 100 });
+    await them.call(importsApi.undo, { params });
+    expect((await twin(me, them)).shared).toBe(0);
   });
 
   test('takes rank scores in place of missing ratings', async () => {
