@@ -20,7 +20,7 @@ const NUMBERING =
   /^(?:\d{1,3}[.)](?=\s|$|\p{L}[^.]*(?: |$))|#\d{1,3}[.:)]?\s|\d{1,3} :|[a-z]\)\s)\s*/u;
 const CHECK_BOX = /^(?:\[([ xX✓✔]?)\]|\(([ xX])\))(?!\()/;
 const TICKED = /[☑☒✅✓✔🗹]/u;
-const UNTICKED = /[☐⬜🔲◻□]/u;
+const UNTICKED = /[☐⬜🔲◻□❌✗✘]/u;
 const MARKDOWN_LINK = /!?\[([^[\]]*)\]\(((?=[^()\s]*[./])(?:[^()\s]|\([^()\s]*\))+)\)/g;
 const ADDRESS = /\b(?:https?:\/\/|www\.|(?:imdb|letterboxd|goodreads)\.com\/)[^\s<>"]+/gi;
 const TAG = /<\/?(?:a|b|i|u|s|p|em|strong|del|li|ul|ol|span|div|h[1-6])\b[^<>]*>/gi;

@@ -42,6 +42,11 @@ const rating: NoteRule[1] = (text, habits) => ({
 
 /** At each place in a line the first rule that fits applies. */
 const RULES: NoteRule[] = [
+  // A bookmark: "p. 120", "ch. 3/24", "75% done".
+  [
+    String.raw`(?<=[ (])(?:(?:(?:on|at|up to) )?(?:page|p\.|pg\.?|ch\.) ?\d+(?: ?(?:/|of) ?\d+)?|\d\d?% (?:done|read|through|in|complete))`,
+    () => ({ state: 'current' }),
+  ],
   // The crowd's rating and the day of viewing must not be taken for the person's rating or the year.
   [
     String.raw`(?:imdb|rt|rotten tomatoes|metacritic|goodreads|tmdb)(?: rating| score)?:? ?${BARE_RATING}(?:/\d+|%)?`,
@@ -55,7 +60,7 @@ const RULES: NoteRule[] = [
   [String.raw`(?:on )?${DATE}|^\d\d?/(?!10|5)\d\d?`, nothing],
   [String.raw`(?:(?:my )?(?:rating|rated|score):? ?)?(?:${SCALED_RATING})`, rating],
   [String.raw`(?:my )?(?:rating|rated|score):? ?${BARE_RATING}`, rating],
-  [String.raw`(?<=[-–—:=|,] )${BARE_RATING}(?= ?\|?$)`, rating],
+  [String.raw`(?<=[-–—:=|,)] )${BARE_RATING}(?= ?\|?$)`, rating],
   [String.raw`(?<= )['’]\d\d`, shortYearIn],
   [String.raw`${YEAR} ${TYPE}`, text => ({ ...yearIn(text), ...labelIn(text) })],
   // A line that opens with a year opens with its name, as in "1917 - 2019", and with no span of years.
@@ -65,7 +70,7 @@ const RULES: NoteRule[] = [
     () => ({ hasSeason: true }),
   ],
   [
-    String.raw`\d{3,4}p|4k|blu-?ray|web-?(?:dl|rip)|(?:dvd|br|bd)rip|[xh]26[45]|x\d|\d ?h ?\d\d? ?m(?:in)?|\d+ (?:mins?|minutes|pages)|(?:page|p\.) ?\d+`,
+    String.raw`\d{3,4}p|4k|blu-?ray|web-?(?:dl|rip)|(?:dvd|br|bd)rip|[xh]26[45]|x\d|\d ?h ?\d\d? ?m(?:in)?|\d+ (?:mins?|minutes|pages)`,
     nothing,
   ],
   [

@@ -58,7 +58,7 @@ export function scaleOf(values: number[]): number | null {
 }
 
 const BARE_AT_LINE_END = new RegExp(
-  String.raw`(?:[-–—:=|,] |\t|rat(?:ed|ing) )(${NUMBER}) ?\|?$`,
+  String.raw`(?:[-–—:=|,)] |\t|rat(?:ed|ing) )(${NUMBER}) ?\|?$`,
   'gim',
 );
 

@@ -56,7 +56,7 @@ const REMARK_WORDS = wordSet(`
   terrible awful wow lol love loved liked hated enjoyed cried fav fave favourite favorite must
   recommended recommendation rec suggested rewatch rewatched reread watch watched seen saw read
   twice finally ending soundtrack cinema theater theatre imax plane dvd bluray netflix prime amazon
-  disney hulu hbo iplayer youtube mubi kindle audible paperback hardcover library borrowed owned club
+  disney hulu hbo bbc itv iplayer youtube mubi kindle audible paperback hardcover library borrowed owned club
   directors extended uncut remastered dubbed subbed subtitles original remake trailer starring`);
 
 const wordsOf = (text: string): string[] => foldText(text).split(' ').filter(Boolean);
