@@ -12,7 +12,8 @@ import { version } from '../package.json';
 // tests of every later release.
 
 const folder = join('apps/server/src/system/fixtures', version);
-mkdirSync(folder, { recursive: true });
+// Fails where the release is stored already, since a stored one must never change.
+mkdirSync(folder);
 const database = await createScratchDatabase(null);
 const server = await startTestServer({ database });
 const [user, friend, stranger] = await Promise.all([
