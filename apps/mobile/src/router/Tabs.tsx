@@ -5,12 +5,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components';
 import { PALETTE, TAB_BAR_HEIGHT, TYPE } from '@/constants';
+import { useRequestCount } from '@/hooks/useFriends';
+import { useUnreadShares } from '@/hooks/useShares';
 import { CommunityPage } from '@/pages/Community';
 import { HubPage } from '@/pages/Hub';
 import { ListsPage } from '@/pages/Lists';
 import { SearchPage, type SearchParams } from '@/pages/Search';
 import { SocialPage } from '@/pages/Social';
-import { useSocialBadge } from '@/slots/useSocialBadge';
 import { tw } from '@/styles';
 import { countOf } from '@/utils/wording';
 
@@ -30,7 +31,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const socialCount = useSocialBadge();
+  const socialCount = useRequestCount() + useUnreadShares();
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { SyncNotices } from '@/components/sync';
+import { useCardsAhead } from '@/hooks/useCardsAhead';
 import { useFreshUser } from '@/hooks/useFreshUser';
 import { useNotificationSetup } from '@/hooks/useNotificationSetup';
 import { useShareAlerts } from '@/hooks/useShares';
 import { OnboardingPage } from '@/pages/Onboarding';
 import { SignInPage } from '@/pages/SignIn';
 import { SignInLinkPage } from '@/pages/SignInLink';
-import { FriendsRuntime } from '@/slots/FriendsRuntime';
-import { LibraryRuntime } from '@/slots/LibraryRuntime';
 import { useLinkStore } from '@/store/links';
 import { useSessionStore } from '@/store/session';
 import { stateOfPath } from './linking';
@@ -26,10 +26,10 @@ function SignedIn(): ReactElement {
   useFreshUser();
   useNotificationSetup();
   useShareAlerts();
+  useCardsAhead();
   return (
     <>
-      <LibraryRuntime />
-      {!needsOnboarding && <FriendsRuntime />}
+      <SyncNotices />
       {needsOnboarding ? <OnboardingPage hasLinkWaiting={hasLinkWaiting} /> : <Navigator />}
     </>
   );

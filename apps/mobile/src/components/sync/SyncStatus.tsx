@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useLibraryStore } from '@/store/library';
+import { describeEdit, useLibraryStore } from '@/store/library';
+import { toast } from '@/store/overlays';
 import { tw } from '@/styles';
 import { countOf } from '@/utils/wording';
 import { AppText } from '../basics/AppText';
@@ -13,9 +14,20 @@ import { SyncSheet } from './SyncSheet';
 
 const useIsSheetOpen = create(() => false);
 
-export const showSyncSheet = (): void => useIsSheetOpen.setState(true);
+const showSyncSheet = (): void => useIsSheetOpen.setState(true);
 
-export function SyncSheetHost(): ReactElement | null {
+/** Mounted once while signed in: announces a refused edit, and holds the sheet of edits. */
+export function SyncNotices(): ReactElement | null {
+  useEffect(
+    () =>
+      useLibraryStore.subscribe(({ rejected }, before) => {
+        const newest = rejected[before.rejected.length];
+        if (!newest || !before.isLoaded) return;
+        const action = { label: 'View', onPress: showSyncSheet };
+        toast(`Not saved: ${describeEdit(newest.edit)}`, { isError: true, action });
+      }),
+    [],
+  );
   return useIsSheetOpen() ? <SyncSheet onClose={() => useIsSheetOpen.setState(false)} /> : null;
 }
 

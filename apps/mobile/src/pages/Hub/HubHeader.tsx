@@ -2,13 +2,13 @@ import type { MediaType } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, PosterRail, searchPillStyle, SectionHeading, Tappable } from '@/components';
+import { SyncBanner } from '@/components/sync';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecentTitles } from '@/hooks/useLibrary';
-import { HubSyncStatus } from '@/slots/HubSyncStatus';
-import { HubWeeklyPick } from '@/slots/HubWeeklyPick';
 import { tw } from '@/styles';
 import { MEDIA_WORDS, stateLabel } from '@/utils/wording';
 import { Shortcuts } from './Shortcuts';
+import { WeeklyPick } from './WeeklyPick';
 
 export function HubHeader({ mediaType }: { mediaType: MediaType }): ReactElement {
   const navigation = useAppNavigation();
@@ -16,7 +16,7 @@ export function HubHeader({ mediaType }: { mediaType: MediaType }): ReactElement
   return (
     <View style={tw`gap-lg pb-3 pt-sm`}>
       <View style={tw`gap-md px-md`}>
-        <HubSyncStatus />
+        <SyncBanner />
         <Tappable
           style={searchPillStyle}
           onPress={() => navigation.navigate('Tabs', { screen: 'Search', params: { focus: true } })}
@@ -25,7 +25,7 @@ export function HubHeader({ mediaType }: { mediaType: MediaType }): ReactElement
           <AppText tone="soft">Search {many}</AppText>
         </Tappable>
         <Shortcuts />
-        <HubWeeklyPick />
+        <WeeklyPick />
       </View>
       <RecentRail mediaType={mediaType} />
       <SectionHeading title={`Popular ${many}`} style={tw`px-md`} />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FactRow, Panel } from '@/components';
 import { useMark } from '@/hooks/useLibrary';
-import { TitleRankLine } from '@/slots/TitleRankLine';
 import { tw } from '@/styles';
 import { countOf, formatDate, formatRating, MEDIA_WORDS, stateLabel } from '@/utils/wording';
+import { RankLine } from './RankLine';
 import type { KnownTitle } from './useTitle';
 
 const outOfTen = (rating: number | null | undefined): string | null =>
@@ -31,7 +31,7 @@ export function OwnFacts({ title }: { title: KnownTitle }): ReactElement {
       <FactRow label="Date" value={watchedOn && formatDate(watchedOn)} />
       <FactRow label="Your rating" value={outOfTen(mark?.rating)} />
       <FactRow label="Visible to" value={mark?.isPrivate ? 'Only you' : null} />
-      <TitleRankLine title={title} />
+      <RankLine title={title} />
     </Panel>
   );
 }

@@ -17,13 +17,13 @@ import { POSTER_RATIO, RADIUS } from '@/constants';
 import { useRouteParams } from '@/hooks/useAppNavigation';
 import { useAppWidth } from '@/hooks/useLayout';
 import { hasStatus } from '@/services/api';
-import { TitleAvailability } from '@/slots/TitleAvailability';
-import { TitleFriendRatings } from '@/slots/TitleFriendRatings';
-import { TitleListButton } from '@/slots/TitleListButton';
-import { TitleSendButton } from '@/slots/TitleSendButton';
 import { tw } from '@/styles';
 import { MEDIA_WORDS } from '@/utils/wording';
+import { WhereToWatch } from './availability/WhereToWatch';
 import { CatalogFacts, OwnFacts } from './facts';
+import { FriendRatings } from './FriendRatings';
+import { ListButton } from './ListButton';
+import { SendButton } from './SendButton';
 import { useTitle } from './useTitle';
 
 const POSTER_SHARE = 0.54;
@@ -70,15 +70,15 @@ export function TitleDetailPage(): ReactElement {
         </AppText>
       </View>
       <View style={tw`flex-row gap-sm`}>
-        <TitleListButton title={title} />
-        <TitleSendButton title={title} />
+        <ListButton title={title} />
+        <SendButton title={title} />
       </View>
       <OwnFacts title={title} />
       <RetryBanner error={title.synopsis === undefined ? error : null} onRetry={refetch} />
       {title.synopsis ? <AppText selectable>{title.synopsis}</AppText> : null}
       <CatalogFacts title={title} />
-      <TitleAvailability title={title} />
-      <TitleFriendRatings title={title} />
+      {title.mediaType !== 'book' && <WhereToWatch titleId={title.id} />}
+      <FriendRatings title={title} />
       {isMarking && <MarkSheet title={title} onClose={() => setIsMarking(false)} />}
     </Screen>
   );

@@ -9,8 +9,8 @@ import { stateLabel } from '@/utils/wording';
 
 const SHOWN_AT_FIRST = 4;
 
-/** On Title detail: a section with friends' ratings. Nothing where no friend has marked it. */
-export function TitleFriendRatings({ title }: { title: TitleSummary }): ReactElement | null {
+/** Nothing where no friend has marked it. */
+export function FriendRatings({ title }: { title: TitleSummary }): ReactElement | null {
   const navigation = useAppNavigation();
   const [showsAll, setShowsAll] = useState(false);
   const input = { params: { titleId: title.id } };

@@ -4,8 +4,7 @@ import { FactRow } from '@/components';
 import { useMark, useWatchedTitles } from '@/hooks/useLibrary';
 import { countOf, MEDIA_WORDS } from '@/utils/wording';
 
-/** On Title detail: a label and value row with the user's rank. */
-export function TitleRankLine({ title }: { title: TitleSummary }): ReactElement | null {
+export function RankLine({ title }: { title: TitleSummary }): ReactElement | null {
   const mark = useMark(title.id);
   const watched = useWatchedTitles(title.mediaType);
   if (mark?.state !== 'watched') return null;

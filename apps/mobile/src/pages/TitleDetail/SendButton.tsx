@@ -1,10 +1,10 @@
 import type { TitleSummary } from '@twinpicks/core';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components';
-import { SendSheet } from '@/pages/TitleDetail/SendSheet';
 import { tw } from '@/styles';
+import { SendSheet } from './SendSheet';
 
-export function TitleSendButton({ title }: { title: TitleSummary }): ReactElement {
+export function SendButton({ title }: { title: TitleSummary }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -8,8 +8,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUser } from '@/hooks/useUser';
 import { hasStatus } from '@/services/api';
 
-/** On the Hub, under the shortcuts. */
-export function HubWeeklyPick(): ReactElement {
+export function WeeklyPick(): ReactElement {
   const navigation = useAppNavigation();
   const { isMember } = useUser();
   const { data, error, refetch } = useApiQuery(

@@ -5,8 +5,7 @@ import { ListPicker } from '@/components/lists';
 import { useListActions } from '@/hooks/useListActions';
 import { tw } from '@/styles';
 
-/** On Title detail, in the row of buttons: adds the title to a list. */
-export function TitleListButton({ title }: { title: TitleSummary }): ReactElement {
+export function ListButton({ title }: { title: TitleSummary }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { addTitle, removeTitle } = useListActions();
   return (

@@ -1,4 +1,0 @@
-import type { FC } from 'react';
-
-/** Mounted once for each signed-in account, outside any screen. */
-export const FriendsRuntime: FC = () => null;

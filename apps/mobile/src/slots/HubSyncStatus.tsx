@@ -1,1 +1,0 @@
-export { SyncBanner as HubSyncStatus } from '@/components/sync';
