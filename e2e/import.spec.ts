@@ -167,6 +167,10 @@ test('a ZIP brings its marks and a list, and undo takes them back but keeps a la
   await save(page, 'Save 3 titles');
   const listNames = async () => JSON.stringify(await user.call(listsApi.all, { query: {} }));
   expect(await listNames()).toContain('Long nights');
+  const review = page.url();
+  await page.goto('/app/lists');
+  await expect(row(page, /^Long nights/)).toBeVisible();
+  await page.goto(review);
 
   await user.mark(heat.id, { rating: 7 });
   await button(page, 'Undo this import').click();

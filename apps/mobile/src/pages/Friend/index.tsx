@@ -71,7 +71,7 @@ export function FriendPage(): ReactElement {
     const list = (['theyLoved', 'bothWant'] as const).find(name => comparison?.lists[name].total);
     if (list) openList(list);
     else if (comparison?.feedSize) swipe();
-    else navigation.navigate('GroupPick');
+    else navigation.push('GroupPick', { friend: friend.username });
   };
   const fillOverlap = comparison && (
     <FillOverlap

@@ -15,7 +15,7 @@ import {
 } from '@/components';
 import { PickResults } from '@/components/picks/PickResults';
 import { useApiQuery } from '@/hooks/api';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation';
 import { useAsk } from '@/hooks/useAsk';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMediaType } from '@/store/mediaType';
@@ -29,7 +29,8 @@ export function GroupPickPage(): ReactElement {
   const isOnline = useIsOnline();
   const list = useApiQuery(friendsApi.list, {});
   const friends = list.data?.friends.map(friend => friend.username) ?? [];
-  const [ticked, setTicked] = useState<string[]>([]);
+  const preselected = useRouteParams<'GroupPick'>()?.friend;
+  const [ticked, setTicked] = useState(preselected ? [preselected] : []);
   const usernames = ticked.filter(name => friends.includes(name));
   const picks = useAsk(recsApi.group);
   const ask = (): void => picks.mutate({ body: { mediaType, usernames } });

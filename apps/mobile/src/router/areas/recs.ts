@@ -5,7 +5,7 @@ import type { AreaRoutes } from '../areaRoutes';
 
 export type RecsParams = {
   Recs: undefined;
-  GroupPick: undefined;
+  GroupPick: { friend: string } | undefined;
   Deep: undefined;
 };
 

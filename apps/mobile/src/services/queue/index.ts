@@ -2,3 +2,4 @@ export { EditQueue } from './EditQueue';
 export { createTurns } from './inTurn';
 export { readRows, removeRows } from './queueRows';
 export type * from './types';
+export { backOffMs } from './retryRules';

@@ -161,3 +161,9 @@ test('starts again when the server is behind the phone', async () => {
   expect(pulls.map(call => call.url.searchParams.get('since'))).toEqual(['8', '0']);
   expect(shownMark()).toBeUndefined();
 });
+
+test('a pull that failed is tried again by itself', async () => {
+  expect(state().pullError).not.toBeNull();
+  serve([applyMarkEdit(blankMark(title.id), { ...watched, at: NOW })]);
+  await waitFor(() => expect(shownMark()?.state).toBe('watched'), { timeout: 20_000 });
+}, 30_000);

@@ -5,6 +5,7 @@ import throttle from 'lodash/throttle';
 import { v4 as uuid } from 'uuid';
 import type { CallOptions } from '@/services/api';
 import {
+  backOffMs,
   createTurns,
   EditQueue,
   type KeyValueStorage,
@@ -55,6 +56,8 @@ export class AccountSync {
   private readonly pullInTurn = createTurns();
   private readonly rebuildSoon = throttle(() => this.rebuild(), REBUILD_MS);
   private readonly opened: Promise<void>;
+  private pullFailures = 0;
+  private cancelPullRetry?: () => void;
   private nextPull: Promise<boolean> | null = null;
 
   constructor(options: AccountSyncOptions) {
@@ -110,6 +113,7 @@ export class AccountSync {
     const stopped = Promise.all([this.queue.stop(), this.replica.close()]);
     this.stopping.abort();
     this.rebuildSoon.cancel();
+    this.cancelPullRetry?.();
     await stopped;
   }
 
@@ -142,10 +146,18 @@ export class AccountSync {
       pullError = error;
       this.rebuild({ pullError });
     }
+    this.retryPullLater(pullError !== null);
     const hasChanged = this.replica.confirmed.library.marks !== before.library.marks;
     if (hasChanged && before.version !== null) this.options.onServerChange();
     await this.replica.inTurn(() => this.replica.save());
     return pullError === null;
+  }
+
+  private retryPullLater(hasFailed: boolean): void {
+    this.cancelPullRetry?.();
+    this.pullFailures = hasFailed ? this.pullFailures + 1 : 0;
+    if (!hasFailed || this.stopping.signal.aborted) return;
+    this.cancelPullRetry = deviceClock.after(backOffMs(this.pullFailures), () => void this.pull());
   }
 
   private followQueue(snapshot: QueueSnapshot<LibraryEdit>, event: QueueEvent<LibraryEdit>): void {
