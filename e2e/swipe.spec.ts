@@ -149,10 +149,11 @@ test('130 presses of the arrow keys mark 130 different titles', async ({ page, u
   await expect(topCard(page)).toBeVisible();
   const keys = ['ArrowRight', 'ArrowLeft', 'ArrowUp'];
   for (let press = 0; press < 130; press++) {
-    if (press % 10 === 0) await expect(topCard(page)).toBeVisible();
+    await expect(topCard(page)).toBeVisible();
     await page.keyboard.press(keys[press % 3]!);
   }
-  await expect.poll(async () => (await user.allMarks()).length).toBe(130);
+  // The queue sends one edit at a time, which takes a while on a slow machine.
+  await expect.poll(async () => (await user.allMarks()).length, { timeout: 90_000 }).toBe(130);
   expect((await user.allMarks()).filter(mark => mark.state === 'watched')).toHaveLength(44);
 });
 

@@ -1,6 +1,7 @@
 import type { Mark, MarkState, MediaType, TitleSummary } from '@twinpicks/core';
 import { useMemo } from 'react';
 import type { ListSource } from '@/components/layout/RowList';
+import { ApiError } from '@/services/api';
 import {
   markedTitles,
   syncLibrary,
@@ -77,6 +78,13 @@ export function useLibrarySource<Item>(items: readonly Item[]): ListSource<Item>
   const status = useLibraryStatus();
   const error = useLibraryStore(state => (status === 'failed' ? state.pullError : null));
   return { items, isLoading: status === 'loading', error, refetch: syncLibrary };
+}
+
+/** Why the server failed the last pull. Being offline is no fault: the phone's copy serves then. */
+export function usePullFault(): unknown {
+  return useLibraryStore(({ pullError }) =>
+    pullError instanceof ApiError && pullError.kind === 'http' ? pullError : null,
+  );
 }
 
 export function useWatchedTitles(mediaType: MediaType): MarkedTitle[] {

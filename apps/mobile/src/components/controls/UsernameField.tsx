@@ -7,7 +7,7 @@ export function UsernameField(
   return (
     <TextField
       label="Username"
-      hint="Friends find you by it. 3 to 20 letters or digits."
+      hint="Friends find you by it. 3 to 20 letters, digits or . - _"
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete="username"

@@ -86,7 +86,7 @@ function OpenSheet({ onClose, title, isFlush, isTall, children }: Props): ReactE
             contentContainerStyle={{ paddingBottom: bottom + SPACE.md }}
           >
             <View style={tw`flex-row items-center pb-sm pl-md pr-xs`}>
-              <AppText role="heading" variant="heading" numberOfLines={2} style={tw`flex-1`}>
+              <AppText role="heading" variant="heading" numberOfLines={2} style={tw`flex-1 py-xs`}>
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />

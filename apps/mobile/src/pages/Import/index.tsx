@@ -41,7 +41,7 @@ export function ImportPage(): ReactElement {
       </Panel>
       <View style={tw`gap-sm`}>
         <AppText variant="small" tone="soft">
-          Where a file does not say, its titles are
+          If a file names no type, read it as
         </AppText>
         <MediaTypeControl />
       </View>

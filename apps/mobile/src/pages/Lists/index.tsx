@@ -12,7 +12,7 @@ import {
 import { ListNameSheet, ReorderButtons } from '@/components/lists';
 import { SyncButton } from '@/components/sync';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLibrarySource } from '@/hooks/useLibrary';
+import { useLibrarySource, usePullFault } from '@/hooks/useLibrary';
 import { useListActions } from '@/hooks/useListActions';
 import { useCustomLists } from '@/hooks/useLists';
 import { tw } from '@/styles';
@@ -23,6 +23,8 @@ import { ListCover } from './ListCover';
 export function ListsPage(): ReactElement {
   const navigation = useAppNavigation();
   const lists = useCustomLists();
+  const source = useLibrarySource(lists);
+  const pullFault = usePullFault();
   const { createList, reorderList } = useListActions();
   const [isNaming, setIsNaming] = useState(false);
   const [wantsReorder, setWantsReorder] = useState(false);
@@ -41,7 +43,7 @@ export function ListsPage(): ReactElement {
       }
     >
       <RowList
-        source={useLibrarySource(lists)}
+        source={{ ...source, error: source.error ?? pullFault }}
         keyOf={list => list.id}
         header={
           <View style={tw`gap-md px-md pt-sm`}>

@@ -18,7 +18,7 @@ import { MatchedFields } from './MatchedFields';
 import { OwnTitleForm } from './OwnTitleForm';
 import { SourceLine } from './SourceLine';
 
-const SOURCES_SHOWN = 3;
+const SOURCES_SHOWN = 2;
 
 interface Props {
   detail: ImportDetail;
@@ -75,7 +75,7 @@ function RowEditor({ row, detail, review, onEdited }: Props & { row: ImportRow }
     <View style={tw`gap-3`}>
       <Panel style={tw`mx-md gap-xs py-3`}>
         {row.sources.slice(0, SOURCES_SHOWN).map((source, index) => (
-          <SourceLine key={index} source={source} />
+          <SourceLine key={index} source={source} isShort={index > 0} />
         ))}
         {moreSources > 0 && (
           <AppText variant="caption" tone="soft">
