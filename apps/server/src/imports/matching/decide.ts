@@ -33,7 +33,7 @@ export const isWellKnown = ({ name, fame, doubt }: Candidate): boolean =>
 
 export function unmatched<Kind extends Reading>(reason: string): ReadingMatch<Kind> {
   const match = { status: 'unmatched' as const, title: null, candidates: [], reason };
-  return { match, reading: null, isWellKnown: false };
+  return { match, reading: null, isNamed: false, isWellKnown: false };
 }
 
 export function decide<Kind extends Reading>(
@@ -51,6 +51,7 @@ export function decide<Kind extends Reading>(
         ? { status: 'matched', title: best.title, candidates, reason: null }
         : { status: 'ambiguous', title: null, candidates, reason: reasonToAsk(best, rival) },
     reading: best.reading,
+    isNamed: best.name.kind === 'same' && best.doubt <= DOUBT.sure,
     isWellKnown: isWellKnown(best),
   };
 }

@@ -56,7 +56,9 @@ export interface ReadingMatch<Kind extends Reading> {
   match: Match;
   /** The reading behind the best candidate. Null when unmatched. */
   reading: Kind | null;
-  /** The best candidate is a well-known title, named exactly. */
+  /** The best candidate has the very name of its reading, whether or not others have it too. */
+  isNamed: boolean;
+  /** It is also a well-known title. */
   isWellKnown: boolean;
 }
 

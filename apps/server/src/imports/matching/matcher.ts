@@ -42,7 +42,7 @@ export class Matcher {
       const title = this.byId(one);
       if (!title) continue;
       const match: Match = { status: 'matched', title, candidates: [title], reason: null };
-      return { match, reading: one.reading, isWellKnown: true };
+      return { match, reading: one.reading, isNamed: true, isWellKnown: true };
     }
     const pool = this.gather(asked, hints);
     const result = decide(readings[0]!.query, pool);

@@ -10,7 +10,10 @@ export function judgeHeading(
   { match: { status }, reading, fallback, isWellKnown }: Piece,
 ): 'heading' | 'title' | 'either' {
   const { rating, year } = (reading ?? fallback).facts;
-  const hasNotes = rating != null || (year !== undefined && !isWorded) || plain.facts.state;
+  const hasNotes =
+    rating != null ||
+    (year !== undefined && (!isWorded || status === 'matched')) ||
+    plain.facts.state;
   // Reviews are often written under their title: "## Heat (1995)".
   if (hasNotes && !(isMarked && status === 'unmatched')) return 'title';
 

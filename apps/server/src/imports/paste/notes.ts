@@ -27,7 +27,9 @@ const AFTER_MARK = String.raw`(?<=^|[-–—,:;|(\[#] ?)`;
 const BEFORE_MARK = String.raw`(?= ?(?:$|[-–—,:;|()\[\]#!.]))`;
 const TYPE = '(?:film|movie|tv(?: show| series)?|show|(?:mini-?)?series|(?:audio)?book|novel)';
 const STATE = `(?:(?:re-?)?watched|seen(?: it)?|(?:re-?)?read|finished|done|completed|(?:currently |still |now )?(?:watching|reading)|in progress|(?:(?:want|need|plan|still) )?to[ -]?(?:watch|see|read)|must[ -](?:watch|see|read)|watchlist|tbr|un(?:watched|seen|read)|(?:not|haven['’]?t) (?:yet )?(?:seen|watched|read)(?: it)?(?: yet)?|dnf|dropped|abandoned|did(?: not|n['’]?t) finish)`;
-const DATE = String.raw`(?:\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?(?:/\d\d?/|-\d\d?-|\.\d\d?\.)\d{2,4}|(?:${DAY} ${MONTH}|${MONTH}\.? ${DAY})(?:,? ${YEAR})?|${MONTH} ${YEAR})`;
+const DATE = String.raw`(?:\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?(?:/\d\d?/|-\d\d?-|\.\d\d?\.)\d{2,4})`;
+/** A name may end in a month ("Enchanted April 1992"), so these count only after a mark. */
+const WORDED_DATE = String.raw`(?:(?:${DAY} ${MONTH}|${MONTH}\.? ${DAY})(?:,? ${YEAR})?|${MONTH} ${YEAR})`;
 
 const nothing = (): Facts => ({});
 const yearIn = (text: string): Facts => ({ year: Number(/\d{4}/.exec(text)![0]) });
@@ -56,8 +58,14 @@ const RULES: NoteRule[] = [
     String.raw`${BARE_RATING}(?:/\d+|%)? (?:on )?(?:imdb|rt|goodreads)|(?<=\()\d\.\d\d?(?=\))|\d{1,3}%`,
     nothing,
   ],
-  [String.raw`${STATE}:? (?:(?:in|on) )?(?:${DATE}|${YEAR})`, labelIn],
-  [String.raw`(?:on )?${DATE}|^\d\d?/(?!10|5)\d\d?`, nothing],
+  [
+    String.raw`(?:${AFTER_MARK}${STATE}:?|${STATE} (?:in|on)|(?:re-?)?watched|seen|finished) (?:${DATE}|${WORDED_DATE}|${YEAR})|${STATE}:? (?:${DATE}|${WORDED_DATE})`,
+    labelIn,
+  ],
+  [
+    String.raw`(?:on )?${DATE}|${DAY} ${MONTH},? ${YEAR}|(?:${AFTER_MARK}|on |in )${WORDED_DATE}|^\d\d?/(?!10|5)\d\d?`,
+    nothing,
+  ],
   [String.raw`(?:(?:my )?(?:rating|rated|score):? ?)?(?:${SCALED_RATING})`, rating],
   [String.raw`(?:my )?(?:rating|rated|score):? ?${BARE_RATING}`, rating],
   [String.raw`(?<=[-–—:=|,)] )${BARE_RATING}(?= ?\|?$)`, rating],

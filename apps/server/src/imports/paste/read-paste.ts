@@ -18,7 +18,7 @@ import type { IgnoredLine, PastedLine, PasteOptions, TitleLine } from './pasted-
 import { type RatingHabits, ratingHabitsOf } from './ratings';
 import { type LineSetting, readingsOf } from './readings';
 import { hasWords } from './remarks';
-import { type Piece, severalTitles } from './several-titles';
+import { isOneTitle, type Piece, severalTitles } from './several-titles';
 import { Table } from './table';
 import { isHeadingWording, labelIn } from './vocabulary';
 
@@ -128,8 +128,7 @@ class PasteReader {
   }
 
   private *readTitles(text: string, setting: LineSetting, whole: Piece): Generator<Result> {
-    const isSettled = whole.match.status === 'matched' && !whole.reading?.hasRemark;
-    if (isSettled && text.length <= MAX_READ_LENGTH) return yield this.resultOf(whole);
+    if (isOneTitle(whole) && text.length <= MAX_READ_LENGTH) return yield this.resultOf(whole);
 
     // A heading may share its line with its titles: "To watch: Heat, Fargo".
     const [, label, rest] = /^([^:]{1,40}): (.+)$/.exec(text) ?? [];

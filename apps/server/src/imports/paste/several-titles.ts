@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy.js';
 import type { ReadingMatch } from '../matching';
 import type { LineReading } from './readings';
 
@@ -11,9 +12,15 @@ const SEPARATORS = [/; ?/, / [•·+] /, / \/ /, / \| /, /, (?:and |& )?|,(?=\p{
   ({ source }) => new RegExp(`(?:${source})(?![^()]{0,60}\\))`, 'u'),
 );
 /** A name may hold the separator itself: "The Good, the Bad and the Ugly". */
-const MAX_PARTS_IN_NAME = 3;
+const MAX_PARTS_IN_NAME = 4;
 const PIECES_TO_JUDGE = 8;
 const MAX_PIECES = 200;
+
+/** Whether a title accounts for all the parts that went into a piece, with its name or its notes. */
+export function isOneTitle({ match, reading, isNamed }: Piece, parts = Infinity): boolean {
+  if (!reading || !(isNamed || match.title)) return false;
+  return !reading.hasRemark || reading.query.names[0]!.split(',').length >= parts;
+}
 
 function* piecesOf(parts: string[], read: (text: string) => Piece | null): Generator<Piece> {
   for (let at = 0; at < parts.length;) {
@@ -21,8 +28,7 @@ function* piecesOf(parts: string[], read: (text: string) => Piece | null): Gener
     let piece: Piece | null = null;
     for (let count = Math.min(MAX_PARTS_IN_NAME, parts.length - at); count > 1 && !piece; count--) {
       const joined = read(parts.slice(at, at + count).join(', '));
-      if (joined?.match.status === 'matched' && !joined.reading?.hasRemark)
-        [piece, taken] = [joined, count];
+      if (joined && isOneTitle(joined, count)) [piece, taken] = [joined, count];
     }
     piece ??= read(parts[at]!);
     if (piece) yield piece;
@@ -61,18 +67,14 @@ export function severalTitles(
     ({ isWellKnown, match, reading }) => isWellKnown || (match.title && reading?.query.year),
   ).length;
   if (known < 2 || known * 2 < first.length) return null;
-  return eachTitleOnce(first, pieces);
+  // A title may stand twice, under two of its names.
+  return chain(
+    uniqBy(first, piece => piece.match.title ?? piece),
+    pieces,
+  );
 }
 
-/** A title may stand twice, under two of its names. */
-function* eachTitleOnce(...runs: Iterable<Piece>[]): Generator<Piece> {
-  const matchedIds = new Set<string>();
-  for (const run of runs) {
-    for (const piece of run) {
-      const id = piece.match.title?.id;
-      if (id && matchedIds.has(id)) continue;
-      if (id) matchedIds.add(id);
-      yield piece;
-    }
-  }
+function* chain(first: Piece[], rest: Iterable<Piece>): Generator<Piece> {
+  yield* first;
+  yield* rest;
 }
