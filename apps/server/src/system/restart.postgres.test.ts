@@ -64,7 +64,13 @@ it('outlives a job that ends while PostgreSQL is down, and runs later ones', asy
   await until('the crash', () => done.length);
   await expect(server.services.jobs.send('work')).rejects.toThrow();
   postgres.start();
-  await server.services.jobs.send('work', { isFatal: false });
+  // The pool may still hand out a connection from before the crash, so a caller tries again.
+  await until('a sent job', () =>
+    server.services.jobs.send('work', { isFatal: false }).then(
+      () => true,
+      () => false,
+    ),
+  );
   await until('the next job', () => done.length === 2);
   expect(done).toEqual([true, false]);
   await server.close();
