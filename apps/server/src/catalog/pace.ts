@@ -1,7 +1,8 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 
-const SLICE_MS = 10;
-const ITEMS_BETWEEN_CLOCK_READS = 64;
+/** A request takes several turns of the event loop, and waits out a slice at each. */
+const SLICE_MS = 2;
+const ITEMS_BETWEEN_CLOCK_READS = 32;
 
 /** Works through a long list in short slices, so that requests are served in between. */
 export async function forEachPaced<Item>(
