@@ -19,4 +19,9 @@ const project = platform => ({
   transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = {
+  // A timer outlives the tests, and with one worker Jest would wait on it for ever.
+  forceExit: true,
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 60_000,
+};
