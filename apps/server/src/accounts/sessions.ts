@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
 import { DAY, fromNow, type Clock } from '../clock';
 import { oncePerDatabase, type Database } from '../db/database';
@@ -26,20 +27,30 @@ export async function openSession({ db, clock }: Needs, userId: string): Promise
   return token;
 }
 
-const findSession = oncePerDatabase(db =>
-  db
-    .select({ user: users, expiresAt: sessions.expiresAt })
+type StoredSession = Session & { expiresAt: Date };
+
+/** Requests that arrive together share one query. Nothing is cached, so a sign-out holds at once. */
+const sessionFinder = oncePerDatabase(db => {
+  const query = db
+    .select({ user: users, tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session'),
-);
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')}::text[])`)
+    .prepare('find_sessions');
+  return new DataLoader<string, StoredSession | undefined>(
+    async hashes => {
+      const found = new Map((await query.execute({ hashes })).map(row => [row.tokenHash, row]));
+      return hashes.map(hash => found.get(hash));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+});
 
 export async function authenticate({ db, clock }: Needs, header = ''): Promise<Session> {
   const token = /^Bearer (\S+)$/i.exec(header)?.[1];
   if (!token) throw signedOut();
   const tokenHash = hashSecret(token);
-  const [found] = await findSession(db).execute({ tokenHash });
+  const found = await sessionFinder(db).load(tokenHash);
   if (!found || found.expiresAt <= clock.now()) throw signedOut();
   if (found.expiresAt < fromNow(clock, SESSION_IDLE_MS - DAY)) {
     await db

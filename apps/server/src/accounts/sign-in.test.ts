@@ -147,6 +147,19 @@ describe('a session', () => {
     }
   });
 
+  it('gives each of many requests at once its own user, or a refusal', async () => {
+    const people = [await server.signUp(), await server.signUp(), await server.signUp()];
+    await people[1].call(accountsApi.signOut, { query: {} });
+    const replies = await Promise.all(
+      [...people, ...people].map(person => person.attempt(accountsApi.me)),
+    );
+    const expected = [people[0].id, 401, people[2].id];
+    expect(replies.map(({ body, status }) => body.id ?? status)).toEqual([
+      ...expected,
+      ...expected,
+    ]);
+  });
+
   it('can be ended alone or with all the others', async () => {
     const devices = [];
     while (devices.length < 3) devices.push(await signIn('many@example.org'));
