@@ -1,7 +1,11 @@
 import { libraryApi } from '@twinpicks/core';
+import { sql } from 'drizzle-orm';
+import range from 'lodash/range.js';
 import { describe, expect, it } from 'vitest';
 import { stamp } from '../testing/api-client';
 import { useTestServer } from '../testing/use-test-server';
+import { EDITS } from './change-library';
+import { selectMarks } from './mark-rows';
 
 const server = useTestServer();
 const ago = minutes => new Date(Date.now() - minutes * 60_000).toISOString();
@@ -25,6 +29,34 @@ describe('marking', () => {
     await Promise.all([1, 2, 3].map(() => put(user, 'movie:1', first)));
     await user.mark('movie:1');
     expect(await put(user, 'movie:1', first)).toMatchObject({ state: 'watched' });
+  });
+
+  it('loses no field, and gives each edit its own version, when edits race', async () => {
+    const user = await server.signUp();
+    const edits = [{ state: 'watched' }, { rating: 7 }, { isPrivate: true }];
+    await Promise.all([
+      ...edits.map(edit => put(user, 'movie:1', { ...stamp(), ...edit })),
+      ...range(2, 22).map(number => user.mark(`movie:${number}`)),
+    ]);
+    const stored = await selectMarks(server.services.db, user.id, sql`order by title_id`);
+    expect(stored[0].mark).toMatchObject({ state: 'watched', rating: 7, isPrivate: true });
+    expect(new Set(stored.map(({ version }) => version)).size).toBe(21);
+  });
+
+  it('counts marks and other edits against one limit, and applies none past it', async () => {
+    const user = await server.signUp();
+    const { db, limiter } = server.services;
+    await db.execute(sql`delete from rate_windows`);
+    const swipe = stamp();
+    await put(user, 'movie:1', { ...swipe, state: 'watched' });
+    await db.execute(sql`update rate_windows set count = count + ${EDITS.max - 3}`);
+    await undo(user, 'movie:1', swipe.opId);
+    await user.mark('movie:2');
+    await expect(user.mark('movie:3')).rejects.toThrow('429');
+    await expect(undo(user, 'movie:1', swipe.opId)).rejects.toThrow('429');
+    expect(await user.allMarks()).toMatchObject([{ titleId: 'movie:2' }]);
+    await limiter.reset(EDITS, user.id);
+    expect(await user.mark('movie:3')).toMatchObject({ state: 'watched' });
   });
 
   it("does not take one user's opId for another's", async () => {

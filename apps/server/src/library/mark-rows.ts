@@ -48,14 +48,25 @@ const UPDATES = listFields(({ column }) => `${column} = excluded.${column}`);
 // Rows cross as one JSON value in both directions: for thousands of marks that is several times
 // faster than the drivers' own row handling, and no limit on parameters applies.
 
-/** `rest` follows `where user_id = ...`: further conditions, an order and a limit. */
+/**
+ * A user's marks as one value of a query, for `unpackMarks`. `rest` follows `where user_id = ...`:
+ * further conditions, an order and a limit.
+ */
+export const packedMarks = (userId: string, rest: SQL): SQL =>
+  sql`(select json_agg(found)
+       from (select ${SELECTED}, version from ${marks} where user_id = ${userId} ${rest}) found)`;
+
+export type PackedMarks = (Mark & { version: number })[] | null;
+
+export const unpackMarks = (packed: PackedMarks): StoredMark[] =>
+  (packed ?? []).map(({ version, ...mark }) => ({ mark, version }));
+
 export async function selectMarks(db: Database, userId: string, rest: SQL): Promise<StoredMark[]> {
-  const [result] = await queryRows<{ rows: (Mark & { version: number })[] | null }>(
+  const [found] = await queryRows<{ marks: PackedMarks }>(
     db,
-    sql`select json_agg(found) as rows
-        from (select ${SELECTED}, version from ${marks} where user_id = ${userId} ${rest}) found`,
+    sql`select ${packedMarks(userId, rest)} as marks`,
   );
-  return (result!.rows ?? []).map(({ version, ...mark }) => ({ mark, version }));
+  return unpackMarks(found!.marks);
 }
 
 /** Marks in the order of `titleIds`, blank where the user has none. */
@@ -80,16 +91,18 @@ export interface LibraryWriter {
   version: number;
 }
 
+/** The statement that stores marks under the user id and version that the query `owner` gives. */
+export const storingMarks = (owner: SQL, changed: Mark[]): SQL =>
+  sql`insert into ${marks} (user_id, version, ${COLUMNS})
+      select * from (${owner}) owner,
+        json_to_recordset(${JSON.stringify(changed)}::text::json) as given(${RECORD})
+      on conflict (user_id, title_id) do update set version = excluded.version, ${UPDATES}`;
+
 /** Each title may stand once in `changed`. */
 export async function writeMarks(
   { tx, userId, version }: LibraryWriter,
   changed: Mark[],
 ): Promise<void> {
   if (!changed.length) return;
-  await tx.execute(
-    sql`insert into ${marks} (user_id, version, ${COLUMNS})
-        select ${userId}::uuid, ${version}::bigint, *
-        from json_to_recordset(${JSON.stringify(changed)}::text::json) as given(${RECORD})
-        on conflict (user_id, title_id) do update set version = excluded.version, ${UPDATES}`,
-  );
+  await tx.execute(storingMarks(sql`select ${userId}::uuid, ${version}::bigint`, changed));
 }

@@ -21,6 +21,9 @@ export interface Usage {
   waitMs: number;
 }
 
+const waitFrom = (now: string): SQL =>
+  sql`(extract(epoch from ends_at - ${now}) * 1000)::float8 as "waitMs"`;
+
 export function refuseIfOver({ name, max }: RateLimit, { count, waitMs }: Usage): void {
   if (count <= max) return;
   const minutes = Math.ceil(waitMs / MINUTE);
@@ -47,15 +50,26 @@ export class RateLimiter {
     refuseIfOver(limit, usage!);
   }
 
-  /** The statement that counts one use and returns its `Usage`, to run as part of a larger one. */
-  counting(limit: RateLimit, subject: string): SQL {
+  /**
+   * The statement that counts one use and returns its `Usage`, to run as part of a larger one.
+   * With a `condition`, it counts only if that holds.
+   */
+  counting(limit: RateLimit, subject: string, condition: SQL = sql`true`): SQL {
     const now = this.clock.now().toISOString();
     const endsAt = fromNow(this.clock, limit.windowMs).toISOString();
-    return sql`insert into ${rateWindows} as held values (${keyOf(limit, subject)}, 1, ${endsAt})
+    return sql`insert into ${rateWindows} as held
+      select ${keyOf(limit, subject)}::text, 1, ${endsAt}::timestamptz where ${condition}
       on conflict (key) do update set
         count = case when held.ends_at > ${now} then held.count + 1 else 1 end,
         ends_at = case when held.ends_at > ${now} then held.ends_at else excluded.ends_at end
-      returning count, (extract(epoch from ends_at - ${now}) * 1000)::float8 as "waitMs"`;
+      returning count, ${waitFrom(now)}`;
+  }
+
+  /** The query for the `Usage` that one more use would reach. It gives no row in a new window. */
+  foreseeing(limit: RateLimit, subject: string): SQL {
+    const now = this.clock.now().toISOString();
+    return sql`select count + 1 as count, ${waitFrom(now)} from ${rateWindows}
+      where key = ${keyOf(limit, subject)} and ends_at > ${now}`;
   }
 
   /** Gives back a use that came to nothing through no fault of the caller's. */

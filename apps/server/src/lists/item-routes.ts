@@ -76,7 +76,7 @@ export function itemRoutes(router: Router, services: Services): void {
   ): Promise<Mark> =>
     applyOnce(services, userId, stamp, {
       repeat: tx => readMark(tx, userId, titleId),
-      apply: async (writer, at) => ({ reply: await moveTitle(writer, titleId, move, at) }),
+      apply: (writer, at) => moveTitle(writer, titleId, move, at),
     });
 
   router.add(listsApi.addItem, async ({ user, params: { listId, titleId }, body }) => {

@@ -18,7 +18,7 @@ export function applyListEdit(
     repeat: () => OK,
     apply: async (writer, at) => {
       await apply(writer, at);
-      return { reply: OK };
+      return OK;
     },
   });
 }

@@ -1,6 +1,6 @@
 import { MAX_CUSTOM_LISTS, newListPosition } from '@twinpicks/core';
 import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../db/database';
+import { oncePerDatabase, type Database } from '../db/database';
 import { HttpError, notFound } from '../http/errors';
 import type { LibraryWriter } from '../library/mark-rows';
 import { lists } from './tables';
@@ -10,13 +10,17 @@ export type ListRow = typeof lists.$inferSelect;
 export const isList = (userId: string, listId: string): SQL =>
   and(eq(lists.userId, userId), eq(lists.id, listId))!;
 
-export async function readLists(db: Database, userId: string): Promise<ListRow[]> {
-  return db
+const findLists = oncePerDatabase(db =>
+  db
     .select()
     .from(lists)
-    .where(eq(lists.userId, userId))
-    .orderBy(asc(lists.position), asc(lists.id));
-}
+    .where(eq(lists.userId, sql.placeholder('userId')))
+    .orderBy(asc(lists.position), asc(lists.id))
+    .prepare('find_lists'),
+);
+
+export const readLists = (db: Database, userId: string): Promise<ListRow[]> =>
+  findLists(db).execute({ userId });
 
 /** Another user's list is not found either. */
 export async function requireList(db: Database, userId: string, listId: string): Promise<ListRow> {

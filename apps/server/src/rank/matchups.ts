@@ -58,7 +58,7 @@ export function matchupRoutes(router: Router, services: Services): void {
           loserId: lost.id,
           createdAt: new Date(at),
         });
-        return { reply: { winner, loser } };
+        return { winner, loser };
       },
     });
   });
