@@ -1,7 +1,7 @@
 import { relationSeenBy, type Person, type Relation } from '@twinpicks/core';
-import { and, count, desc, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, ne, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
-import type { Database } from '../../db/database';
+import { oncePerDatabase, type Database } from '../../db/database';
 import { PERSON } from '../people';
 import { friendships } from '../tables';
 
@@ -11,16 +11,16 @@ export interface Contact extends Person {
   relation: Relation;
 }
 
-const isOpenPairOf = (userId: string): SQL =>
+const isOpenPairOf = (userId: string | Placeholder): SQL =>
   and(
     or(eq(friendships.userA, userId), eq(friendships.userB, userId)),
     eq(friendships.isWithdrawn, false),
   )!;
 
-/** Everyone with whom the user has a friendship or an open request, newest first. */
-export async function readContacts(db: Database, userId: string): Promise<Contact[]> {
+const findContacts = oncePerDatabase(db => {
+  const userId = sql.placeholder('userId');
   const { userA, userB, requesterId, status, isWithdrawn } = friendships;
-  const rows = await db
+  return db
     .select({
       ...PERSON,
       id: users.id,
@@ -33,7 +33,13 @@ export async function readContacts(db: Database, userId: string): Promise<Contac
       eq(users.id, sql`case when ${userA} = ${userId} then ${userB} else ${userA} end`),
     )
     .where(isOpenPairOf(userId))
-    .orderBy(desc(friendships.createdAt));
+    .orderBy(desc(friendships.createdAt))
+    .prepare('find_contacts');
+});
+
+/** Everyone with whom the user has a friendship or an open request, newest first. */
+export async function readContacts(db: Database, userId: string): Promise<Contact[]> {
+  const rows = await findContacts(db).execute({ userId });
   return rows.map(({ friendship, ...person }) => ({
     ...person,
     relation: relationSeenBy(userId, friendship),

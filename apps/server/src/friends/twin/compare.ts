@@ -11,7 +11,7 @@ import {
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogTitle } from '../../catalog/catalog-title';
 import type { Library } from '../../library/libraries';
-import type { HubShelf } from './shelves';
+import type { HubShelf } from './shelf';
 
 const MOST_LIKINGS = 6;
 const FEWEST_TITLES_OF_A_LIKING = 2;

@@ -1,117 +1,38 @@
-import {
-  hubTasteOf,
-  MEDIA_TYPES,
-  type HubTaste,
-  type MediaType,
-  type TwinEntry,
-} from '@twinpicks/core';
-import { sql } from 'drizzle-orm';
+import { MEDIA_TYPES } from '@twinpicks/core';
 import { LRUCache } from 'lru-cache';
 import type { UserRow } from '../../accounts/tables';
 import type { Catalog } from '../../catalog/catalog';
-import type { CatalogTitle } from '../../catalog/catalog-title';
-import { queryRows, type Database } from '../../db/database';
-import { marks } from '../../library/tables';
-import { IS_SHARED_MARK } from '../privacy';
+import type { Database } from '../../db/database';
+import { changeShelf, EMPTY_SHELF, type FindTitle, type Shelf, type TitleFacts } from './shelf';
+import { readShelfChanges } from './shelf-changes';
 
 /** About 17 bytes each. */
 const MOST_CACHED_MARKS = 4_000_000;
-
-export interface HubShelf {
-  taste: HubTaste;
-  /** In the order of `taste.titleIds`; 0 where there is none. */
-  ratings: Uint8Array;
-  watchlist: readonly string[];
-}
-
-/**
- * What friends may see of one library. Private marks never get in, so nothing worked out from a
- * shelf can depend on one. It is never changed once made.
- */
-export type Shelf = Record<MediaType, HubShelf>;
+const MOST_REMEMBERED_TITLES = 100_000;
 
 type Owner = Pick<UserRow, 'id' | 'libraryVersion'>;
 
-/** Lists, joined by SEPARATOR, since rows cost far more than text to bring out of the database. */
-interface PackedShelf {
-  id: string;
-  watched: string | null;
-  ratings: string | null;
-  ranks: Record<string, number> | null;
-  watchlist: string | null;
+interface Cached {
+  version: number;
+  shelf: Shelf;
 }
 
-const SEPARATOR = '\x1f';
+const UNREAD: Cached = { version: -1, shelf: EMPTY_SHELF };
 
-const unpackList = (packed: string | null): string[] => packed?.split(SEPARATOR) ?? [];
-
-function readPacked(db: Database, ownerIds: string[]): Promise<PackedShelf[]> {
-  const isWatched = sql`state = 'watched'`;
-  return queryRows(
-    db,
-    sql`select owner.id, packed.*
-        from unnest(${sql.param(ownerIds)}::uuid[]) as owner(id), lateral (
-          select
-            string_agg(title_id, ${SEPARATOR}) filter (where ${isWatched}) as watched,
-            string_agg(chr(65 + coalesce(rating, 0)), '') filter (where ${isWatched}) as ratings,
-            json_object_agg(title_id, rank_score) filter (where comparisons > 0) as ranks,
-            string_agg(title_id, ${SEPARATOR}) filter (where state = 'watchlist') as watchlist
-          from ${marks} where user_id = owner.id and ${IS_SHARED_MARK}
-        ) packed`,
+const sizeOf = ({ shelf }: Cached): number =>
+  Object.values(shelf).reduce(
+    (sum, hub) => sum + hub.ratings.length + hub.watchlist.length + 3 * hub.rankScores.size,
+    100,
   );
-}
-
-const perHub = <Value>(make: (mediaType: MediaType) => Value): Record<MediaType, Value> =>
-  Object.fromEntries(MEDIA_TYPES.map(type => [type, make(type)])) as Record<MediaType, Value>;
-
-type TitleFacts = Pick<CatalogTitle, 'id' | 'mediaType' | 'popularity'>;
-type FindTitle = (id: string) => TitleFacts | undefined;
-
-/** Friends' libraries repeat the same titles, and a small map of small objects is read faster. */
-function titleFinder(catalog: Catalog): FindTitle {
-  const found = new Map<string, TitleFacts>();
-  return id => {
-    const known = found.get(id);
-    if (known) return known;
-    const title = catalog.get(id);
-    if (!title) return undefined;
-    const facts = { id: title.id, mediaType: title.mediaType, popularity: title.popularity };
-    found.set(title.id, facts);
-    return facts;
-  };
-}
-
-/** The catalogue knows no title that a user added, so those drop out here. */
-function unpack(findTitle: FindTitle, packed: PackedShelf): Shelf {
-  const ranks = packed.ranks && new Map(Object.entries(packed.ranks));
-  const watched = perHub((): TwinEntry[] => []);
-  unpackList(packed.watched).forEach((id, at) => {
-    const title = findTitle(id);
-    if (!title) return;
-    watched[title.mediaType].push({
-      titleId: title.id,
-      rating: packed.ratings!.charCodeAt(at) - 65 || null,
-      popularity: title.popularity,
-      rankScore: ranks?.get(id),
-    });
-  });
-  const wanted = unpackList(packed.watchlist).flatMap(id => findTitle(id) ?? []);
-  return perHub(type => ({
-    taste: hubTasteOf(watched[type]),
-    ratings: new Uint8Array(watched[type].map(entry => entry.rating ?? 0)),
-    watchlist: wanted.filter(title => title.mediaType === type).map(title => title.id),
-  }));
-}
-
-const sizeOf = (shelf: Shelf): number =>
-  Object.values(shelf).reduce((sum, hub) => sum + hub.ratings.length + hub.watchlist.length, 100);
 
 /** Shelves, cached by the library version in the owner's row, which every server reads afresh. */
 export class Shelves {
-  private readonly cache = new LRUCache<string, { version: number; shelf: Shelf }>({
+  private readonly cache = new LRUCache<string, Cached>({
     maxSize: MOST_CACHED_MARKS,
-    sizeCalculation: ({ shelf }) => sizeOf(shelf),
+    sizeCalculation: sizeOf,
   });
+  /** Friends' libraries repeat the same titles, and a small map of small objects is read faster. */
+  private readonly titles = new Map<string, TitleFacts>();
   private catalogState: unknown[] = [];
 
   constructor(
@@ -119,30 +40,41 @@ export class Shelves {
     private readonly catalog: Catalog,
   ) {}
 
-  /** In the order of `owners`, with one query at most. */
+  /** In the order of `owners`, with one query at most, which reads only the marks that changed. */
   async of(owners: readonly Owner[]): Promise<Shelf[]> {
     this.forgetIfCatalogChanged();
-    const shelves = new Map<string, Shelf>();
-    const stale = new Map<string, number>();
-    for (const { id, libraryVersion } of owners) {
-      const cached = this.cache.get(id);
-      if (cached && cached.version >= libraryVersion) shelves.set(id, cached.shelf);
-      else stale.set(id, libraryVersion);
+    const { catalogState } = this;
+    const held = owners.map(owner => ({ ...owner, ...(this.cache.get(owner.id) ?? UNREAD) }));
+    const stale = held.filter(({ version, libraryVersion }) => version < libraryVersion);
+    if (stale.length) {
+      const asked = stale.map(({ id, version }) => ({ id, since: version }));
+      const changes = await readShelfChanges(this.db, asked);
+      stale.forEach((owner, at) => {
+        owner.shelf = changeShelf(owner.shelf, changes[at]!, this.findTitle);
+        if (catalogState !== this.catalogState) return;
+        // The version was read before the marks were, so the shelf is at least that new.
+        this.cache.set(owner.id, { version: owner.libraryVersion, shelf: owner.shelf });
+      });
     }
-    const findTitle = titleFinder(this.catalog);
-    for (const packed of stale.size ? await readPacked(this.db, [...stale.keys()]) : []) {
-      const shelf = unpack(findTitle, packed);
-      // The version was read before the marks were, so the shelf is at least that new.
-      this.cache.set(packed.id, { version: stale.get(packed.id)!, shelf });
-      shelves.set(packed.id, shelf);
-    }
-    return owners.map(({ id }) => shelves.get(id)!);
+    return held.map(({ shelf }) => shelf);
   }
+
+  private readonly findTitle: FindTitle = id => {
+    const known = this.titles.get(id);
+    if (known) return known;
+    const title = this.catalog.get(id);
+    if (!title) return undefined;
+    if (this.titles.size >= MOST_REMEMBERED_TITLES) this.titles.clear();
+    const facts = { id: title.id, mediaType: title.mediaType, popularity: title.popularity };
+    this.titles.set(title.id, facts);
+    return facts;
+  };
 
   private forgetIfCatalogChanged(): void {
     const state = MEDIA_TYPES.map(type => this.catalog.ofType(type));
     if (state.every((titles, at) => titles === this.catalogState[at])) return;
     this.cache.clear();
+    this.titles.clear();
     this.catalogState = state;
   }
 }

@@ -1,5 +1,5 @@
 import { overallTwin, twinInHub, type Twin } from '@twinpicks/core';
-import type { Shelf } from './shelves';
+import type { Shelf } from './shelf';
 
 const scores = new WeakMap<Shelf, WeakMap<Shelf, Twin>>();
 

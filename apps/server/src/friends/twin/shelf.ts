@@ -1,0 +1,68 @@
+import {
+  hubTasteOf,
+  MEDIA_TYPES,
+  type HubTaste,
+  type MediaType,
+  type TwinEntry,
+} from '@twinpicks/core';
+import type { CatalogTitle } from '../../catalog/catalog-title';
+import type { ShelfChanges } from './shelf-changes';
+
+export interface HubShelf {
+  taste: HubTaste;
+  /** In the order of `taste.titleIds`; 0 where there is none. */
+  ratings: Uint8Array;
+  /** By title id, for the titles that have been in a matchup. */
+  rankScores: ReadonlyMap<string, number>;
+  watchlist: readonly string[];
+}
+
+/**
+ * What friends may see of one library. Private marks never get in, so nothing worked out from a
+ * shelf can depend on one. It is never changed once made.
+ */
+export type Shelf = Record<MediaType, HubShelf>;
+
+export type TitleFacts = Pick<CatalogTitle, 'id' | 'mediaType' | 'popularity'>;
+export type FindTitle = (id: string) => TitleFacts | undefined;
+
+const perHub = <Value>(make: (mediaType: MediaType) => Value): Record<MediaType, Value> =>
+  Object.fromEntries(MEDIA_TYPES.map(type => [type, make(type)])) as Record<MediaType, Value>;
+
+function hubShelfOf(watched: TwinEntry[], watchlist: string[]): HubShelf {
+  const ratings = new Uint8Array(watched.length);
+  const rankScores = new Map<string, number>();
+  watched.forEach(({ titleId, rating, rankScore }, at) => {
+    ratings[at] = rating ?? 0;
+    if (rankScore != null) rankScores.set(titleId, rankScore);
+  });
+  return { taste: hubTasteOf(watched), ratings, rankScores, watchlist };
+}
+
+export const EMPTY_SHELF: Shelf = perHub(() => hubShelfOf([], []));
+
+/** The catalogue knows no title that a user added, so those drop out here. */
+export function changeShelf(before: Shelf, changes: ShelfChanges, findTitle: FindTitle): Shelf {
+  const watched = perHub((): TwinEntry[] => []);
+  const wanted = perHub((): string[] => []);
+  const watch = (id: string, rating: number, ranks: HubShelf['rankScores']): void => {
+    const title = findTitle(id);
+    if (!title) return;
+    const { id: titleId, popularity, mediaType } = title;
+    const rankScore = ranks.size ? ranks.get(id) : undefined;
+    watched[mediaType].push({ titleId, rating: rating || null, popularity, rankScore });
+  };
+  const want = (id: string): void => {
+    const title = findTitle(id);
+    if (title) wanted[title.mediaType].push(title.id);
+  };
+  for (const { taste, ratings, rankScores, watchlist } of Object.values(before)) {
+    taste.titleIds.forEach((id, at) => {
+      if (!changes.outdated.has(id)) watch(id, ratings[at]!, rankScores);
+    });
+    watchlist.filter(id => !changes.outdated.has(id)).forEach(want);
+  }
+  changes.watched.forEach((id, at) => watch(id, changes.ratings[at]!, changes.rankScores));
+  changes.watchlist.forEach(want);
+  return perHub(type => hubShelfOf(watched[type], wanted[type]));
+}
