@@ -1,7 +1,7 @@
 import type { MediaType } from '@twinpicks/core';
 import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import omit from 'lodash/omit.js';
-import type { Database } from '../db/database';
+import { oncePerDatabase, type Database } from '../db/database';
 import { notFound } from '../http/errors';
 import type { CatalogTitle } from './catalog-title';
 import { Mirror } from './mirror';
@@ -14,6 +14,16 @@ const TITLE_COLUMNS = omit(getTableColumns(titles), 'revision');
 
 const bestKnownFirst = (a: CatalogTitle, b: CatalogTitle): number =>
   b.popularity - a.popularity || (a.id < b.id ? -1 : 1);
+
+const findOwnTitle = oncePerDatabase(db =>
+  db
+    .select({ ownerId: titles.ownerId })
+    .from(titles)
+    .where(eq(titles.ownerId, sql.placeholder('ownerId')))
+    .orderBy(titles.ownerId)
+    .limit(1)
+    .prepare('find_own_title'),
+);
 
 /** The public titles, held in memory. Users' own titles stay in the database. */
 export class Catalog {
@@ -78,6 +88,10 @@ export class Catalog {
     const title = (await this.find([id], viewerId, db)).get(id);
     if (!title) throw notFound('That title');
     return title;
+  }
+
+  async hasOwnTitles(ownerId: string): Promise<boolean> {
+    return (await findOwnTitle(this.db).execute({ ownerId })).length > 0;
   }
 
   private async listChangedTypes(): Promise<void> {

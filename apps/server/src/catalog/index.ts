@@ -11,7 +11,8 @@ export type { LoadCounts, LoadProgress } from './load/reading';
 export const catalog: Feature = {
   routes(router, services) {
     router.add(catalogApi.search, async ({ query, user }) => {
-      const library = await services.libraries.of(user);
+      const hasOwn = await services.catalog.hasOwnTitles(user.id);
+      const library = hasOwn ? await services.libraries.of(user) : undefined;
       return slicePage(await services.catalog.search.find(query.q, query.type, library), query);
     });
     router.add(catalogApi.title, ({ params, user }) =>

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { CatalogTitle } from '../catalog/catalog-title';
-import { rankTitles, type TitleScore } from '../recs/ranking';
+import { rankPositions, type TitleScore } from '../recs/ranking';
 import { BLOCK_SIZE } from './feed-cursor';
 
 type Shelf = readonly CatalogTitle[];
@@ -28,8 +28,7 @@ export function blockOrder(
   );
   if (known) return known.order;
   const block = shelf.slice(blockStart, blockStart + BLOCK_SIZE);
-  const positions = new Map(block.map((title, at) => [title, blockStart + at]));
-  const order = Int32Array.from(rankTitles(block, scoreOf, userId), title => positions.get(title)!);
+  const order = new Int32Array(rankPositions(block, scoreOf, userId).map(at => blockStart + at));
   recentByUser.set(
     userId,
     [{ shelf, blockStart, scoreOf, order }, ...recent].slice(0, KEPT_FOR_A_USER),

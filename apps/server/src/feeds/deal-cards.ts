@@ -18,18 +18,21 @@ export function dealCards(
   const items: CatalogTitle[] = [];
   for (; cursor.blockStart < titles.length; cursor.nextBlock()) {
     const positions = new Map<CatalogTitle, number>();
-    for (const at of blockOrder(titles, cursor.blockStart, scoreOf, library.userId)) {
-      const title = titles[at]!;
-      if (cursor.isDealt(at) || isMarked(library, title)) continue;
-      positions.set(title, at);
+    function* undealt(): Generator<CatalogTitle> {
+      for (const at of blockOrder(titles, cursor.blockStart, scoreOf, library.userId)) {
+        const title = titles[at]!;
+        if (cursor.isDealt(at) || isMarked(library, title)) continue;
+        positions.set(title, at);
+        yield title;
+      }
     }
-    const cards = takeVaried([...positions.keys()], query.limit - items.length, {
+    const cards = takeVaried(undealt(), query.limit - items.length, {
       after: cursor.recent.flatMap(at => titles[at] ?? []),
       askedGenres: genre ? [genre] : [],
     });
     for (const card of cards) cursor.deal(positions.get(card)!);
     items.push(...cards);
-    if (cards.length < positions.size) return { items, nextCursor: cursor.encode() };
+    if (!undealt().next().done) return { items, nextCursor: cursor.encode() };
   }
   return { items, nextCursor: null };
 }

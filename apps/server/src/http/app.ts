@@ -1,13 +1,13 @@
 import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { authenticate } from '../accounts/sessions';
 import type { Feature, Services } from '../services';
 import { sendError } from './error-handler';
 import { notFound } from './errors';
 import { Router } from './router';
-import { compileValidator } from './validation';
+import { compileSerializer, compileValidator } from './validation';
 import { webApp } from './web-app';
 
 const MAX_JSON_BYTES = 2 ** 20;
@@ -38,7 +38,7 @@ export async function buildApp(services: Services, features: Feature[]): Promise
   const routes: RouteSummary[] = [];
 
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('That route');

@@ -1,5 +1,6 @@
-import type { FastifySchemaCompiler } from 'fastify';
-import type { z } from 'zod';
+import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
+import once from 'lodash/once.js';
+import { z } from 'zod';
 import { invalid } from './errors';
 
 /** The path of the first text that PostgreSQL cannot store. */
@@ -31,3 +32,9 @@ export const compileValidator: FastifySchemaCompiler<z.ZodType> =
       ? { error: invalid(path.join('.'), 'It holds a character that is not text.') }
       : { value: data };
   };
+
+/** Drops every field that the schema does not name. It is compiled on first use, to start sooner. */
+export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  const compiled = once(() => z.compile(schema));
+  return reply => JSON.stringify(compiled().parse(reply));
+};

@@ -4,15 +4,27 @@ import { seededRandom } from '../random';
 
 export type TitleScore = (title: CatalogTitle) => number;
 
-/** Best first. Ties fall in an order of each user's own, since many titles share a popularity. */
+/**
+ * The positions of `titles`, best first. Ties fall in an order of each user's own, since many
+ * titles share a popularity.
+ */
+export function rankPositions(
+  titles: readonly CatalogTitle[],
+  scoreOf: TitleScore,
+  userId: string,
+): number[] {
+  const seed = crc32(userId);
+  const scores = titles.map(title => scoreOf(title));
+  const lots = new Float64Array(titles.length);
+  const lotOf = (at: number): number => (lots[at] ||= seededRandom(crc32(titles[at]!.id, seed))());
+  return titles.map((_, at) => at).sort((a, b) => scores[b]! - scores[a]! || lotOf(a) - lotOf(b));
+}
+
 export function rankTitles(
-  titles: Iterable<CatalogTitle>,
+  candidates: Iterable<CatalogTitle>,
   scoreOf: TitleScore,
   userId: string,
 ): CatalogTitle[] {
-  const seed = crc32(userId);
-  const scored = Array.from(titles, title => ({ title, score: scoreOf(title), lot: 0 }));
-  const lotOf = (item: (typeof scored)[number]): number =>
-    (item.lot ||= seededRandom(crc32(item.title.id, seed))());
-  return scored.sort((a, b) => b.score - a.score || lotOf(a) - lotOf(b)).map(item => item.title);
+  const titles = [...candidates];
+  return rankPositions(titles, scoreOf, userId).map(at => titles[at]!);
 }

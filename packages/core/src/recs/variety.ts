@@ -43,21 +43,35 @@ export interface VarietyOptions {
   askedGenres?: readonly string[];
 }
 
-/** The first `count` of `ranked`, passing over a title while it would be more of the same. */
+/**
+ * The first `count` of `ranked`, passing over a title while it would be more of the same. It reads
+ * no further into `ranked` than it must.
+ */
 export function takeVaried<T extends TitleSummary>(
-  ranked: readonly T[],
+  ranked: Iterable<T>,
   count: number,
   { after = [], askedGenres = [] }: VarietyOptions = {},
 ): T[] {
-  const waiting = ranked.slice(0, count + LOOKAHEAD);
+  const unread = ranked[Symbol.iterator]();
+  const waiting: T[] = [];
   const shown = [...after];
   const taken: T[] = [];
-  while (taken.length < count && waiting.length) {
+  const readNext = (): boolean => {
+    if (taken.length + waiting.length >= count + LOOKAHEAD) return false;
+    const next = unread.next();
+    if (!next.done) waiting.push(next.value);
+    return !next.done;
+  };
+  const findWaiting = (fits: (title: T) => boolean): number => {
+    for (let at = 0; at < waiting.length || readNext(); at++) if (fits(waiting[at]!)) return at;
+    return -1;
+  };
+  while (taken.length < count && (waiting.length || readNext())) {
     const recent = shown.slice(-APART);
     const running = runningGenres(shown, askedGenres);
     const isNoKin = (title: T): boolean => !recent.some(other => areKin(title, other));
     const breaksRun = (title: T): boolean => !running.some(genre => title.genres.includes(genre));
-    let at = waiting.findIndex(title => breaksRun(title) && isNoKin(title));
+    let at = findWaiting(title => breaksRun(title) && isNoKin(title));
     if (at < 0) at = waiting.findIndex(isNoKin);
     if (at < 0) at = Math.max(0, waiting.findIndex(breaksRun));
     const [next] = waiting.splice(at, 1);
