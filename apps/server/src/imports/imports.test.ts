@@ -107,12 +107,14 @@ test("a ZIP's list is made once, marks nothing, and goes with an undo that keeps
     'lists/best.csv': `\nDate,Name,Tags,URL,Description\n2020-01-01,Best,,,\n\nPosition,Name,Year,URL,Description\n1,Alien,1979,,\n2,Heat,1995,,`,
   });
   const { params } = await importAndSave(user, zip);
-  await importAndSave(user, zip);
+  const repeat = await importAndSave(user, zip);
   const lists = () => readCustomLists(server.services.db, user.id);
   expect(await lists()).toEqual([{ name: 'Best', titleIds: ['movie:alien', 'movie:heat'] }]);
   expect(await shown(user)).toHaveLength(2);
   await user.mark('movie:fargo', { rating: 2 });
   expect(await user.call(importsApi.undo, { params })).toMatchObject({ status: 'review' });
+  expect(await lists()).toEqual([{ name: 'Best', titleIds: ['movie:alien', 'movie:heat'] }]);
+  await user.call(importsApi.undo, { params: repeat.params });
   expect(await shown(user)).toEqual([['movie:fargo', 'watched', 2]]);
   expect(await lists()).toEqual([]);
 });
@@ -265,9 +267,10 @@ test('importing twice equals once, and undo restores the library', async () => {
         const { params, counts } = await importAndSave(user, csv);
         expect(counts.matched + counts.repeats).toBe(records.length);
         const once = await user.allMarks();
-        await importAndSave(user, csv);
+        const repeat = await importAndSave(user, csv);
         expect(await user.allMarks()).toEqual(once);
         await user.call(importsApi.undo, { params });
+        await user.call(importsApi.undo, { params: repeat.params });
         expect(await user.allMarks()).toEqual(before);
       },
     ),

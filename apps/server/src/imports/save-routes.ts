@@ -33,7 +33,8 @@ export function saveRoutes(router: Router, services: Services, matchedRows: Matc
   });
 
   router.add(importsApi.undo, async ({ user, params }) => {
-    const { found, restored } = await undoImport(services, await openForPass(user.id, params.id));
+    const seen = await openForPass(user.id, params.id);
+    const { found, restored } = await undoImport(services, user, seen);
     return { ...presentImport(found), restored };
   });
 

@@ -4,4 +4,5 @@ export * from './claim';
 export * from './import';
 export * from './limits';
 export * from './merge';
+export * from './replay';
 export * from './row';

@@ -34,13 +34,13 @@ function judgeRating(mark: Mark, claim: ImportClaim, calendar: ImportCalendar): 
   return isSame ? 'keep' : 'ask';
 }
 
-function effectOf(before: Mark, after: Mark): ImportEffect {
+export function effectOf(before: Mark, after: Mark): ImportEffect {
   if (!before.state && after.state) return 'add';
   const shown = ['state', 'rating', 'watchedOn', 'isPrivate'] as const;
   return shown.some(field => before[field] !== after[field]) ? 'change' : 'keep';
 }
 
-function mergeClaim(
+export function mergeClaim(
   mark: Mark,
   claim: ImportClaim,
   kept: KeptRating | null,

@@ -1,103 +1,97 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { revertMarkChange, type Mark, type MarkChange } from '@twinpicks/core';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import {
+  ImportCalendar,
+  undoImportedChange,
+  type ImportClaim,
+  type Mark,
+  type MarkChange,
+} from '@twinpicks/core';
+import partition from 'lodash/partition.js';
 import type { Database } from '../../db/database';
-import { pack, unpack } from '../packing';
-import { importChanges, imports, type StoredImport } from '../tables';
-import type { Step } from './save';
+import type { ImportedList } from '../../lists/imported-lists';
+import { readStep, replaceStep, type SavedMark, type Step, type StepKey } from './steps';
 
-type StepKey = Pick<typeof importChanges.$inferSelect, 'importId' | 'position'>;
+interface LaterStep extends StepKey {
+  step: Step;
+  calendar: ImportCalendar;
+  isChanged: boolean;
+}
 
-const isStep = ({ importId, position }: StepKey): ReturnType<typeof and> =>
-  and(eq(importChanges.importId, importId), eq(importChanges.position, position));
-
-const stateOf = ({ state, stateAt, source, position }: Mark): Partial<Mark> => ({
+/** For a change that was stored without its claim: it rests on the mark's state. */
+const claimOfState = ({ state, stateAt }: Mark): ImportClaim => ({
   state,
-  stateAt,
-  source,
-  position,
+  markedOn: stateAt,
+  rating: null,
+  ratedOn: null,
+  isRatingChosen: false,
+  watchedOn: null,
+  isPrivate: false,
 });
 
-/** The steps of the user's other imports since an import's first, read once for a whole undo. */
+/** The steps of the imports that stay. What they repeated of an undone import passes to them. */
 export class LaterSteps {
-  private readonly byTitle = new Map<string, { position: number; change: MarkChange }[]>();
-  private readonly steps = new Map<number, StepKey & { step: Step }>();
-  private readonly changed = new Set<number>();
+  private readonly steps: LaterStep[] = [];
+  private readonly byTitle = new Map<string, { owner: LaterStep; saved: SavedMark }[]>();
 
-  static async of(tx: Database, { id, userId }: StoredImport): Promise<LaterSteps> {
+  static async read(
+    tx: Database,
+    keys: StepKey[],
+    timeZone: string,
+    now: Date,
+  ): Promise<LaterSteps> {
     const later = new LaterSteps();
-    const key = { importId: importChanges.importId, position: importChanges.position };
-    const [first] = await tx
-      .select(key)
-      .from(importChanges)
-      .where(eq(importChanges.importId, id))
-      .orderBy(importChanges.position)
-      .limit(1);
-    if (!first) return later;
-    const keys = await tx
-      .select(key)
-      .from(importChanges)
-      .innerJoin(imports, eq(imports.id, importChanges.importId))
-      .where(
-        and(
-          eq(imports.userId, userId),
-          ne(imports.id, id),
-          gt(importChanges.position, first.position),
-        ),
-      )
-      .orderBy(importChanges.position);
-    for (const found of keys) {
-      const [row] = await tx.select().from(importChanges).where(isStep(found));
-      if (row) later.add(found, unpack<Step>(row.packed));
+    for (const key of keys) {
+      const step = await readStep(tx, key);
+      const calendar = new ImportCalendar(timeZone, new Date(step.at ?? now));
+      later.add({ ...key, step, calendar, isChanged: false });
       await yieldToRequests();
     }
     return later;
   }
 
-  private add(key: StepKey, step: Step): void {
-    this.steps.set(key.position, { ...key, step });
-    for (const change of step.marks ?? []) {
-      const { titleId } = change.after;
-      this.byTitle.set(titleId, [
-        ...(this.byTitle.get(titleId) ?? []),
-        { position: key.position, change },
-      ]);
+  private add(owner: LaterStep): void {
+    this.steps.push(owner);
+    for (const saved of owner.step.marks ?? []) {
+      const { titleId } = saved.before;
+      this.byTitle.set(titleId, [...(this.byTitle.get(titleId) ?? []), { owner, saved }]);
     }
   }
 
-  /**
-   * Takes `undone` out of a mark and out of the later changes to it, so that their own undo does
-   * not bring it back. A state that a later rating or viewing rests on passes to that import.
-   */
-  revert(mark: Mark, undone: MarkChange, position: number): Mark {
-    let isStateKept = false;
-    const without = (held: Mark): Mark => {
-      const reverted = revertMarkChange(held, undone);
-      return isStateKept && reverted !== held
-        ? { ...reverted, ...stateOf(held), updatedAt: held.updatedAt }
-        : reverted;
-    };
-    for (const later of this.byTitle.get(mark.titleId) ?? []) {
-      if (later.position < position) continue;
-      const { change } = later;
-      const isBuiltOn = (['rating', 'ratedAt', 'watchedOn'] as const).some(
-        field => change.before[field] !== change.after[field],
-      );
-      change.before = without(change.before);
-      isStateKept ||= isBuiltOn;
-      change.after = without(change.after);
-      this.changed.add(later.position);
+  /** The mark without the change that was saved at `position`. */
+  revert(current: Mark, undone: MarkChange, position: number): Mark {
+    const later = this.byTitle.get(current.titleId)?.filter(on => on.owner.position > position);
+    const changes = (later ?? []).map(({ owner, saved: { before, after = before, claim } }) => ({
+      before,
+      after,
+      claim: claim ?? claimOfState(after),
+      calendar: owner.calendar,
+    }));
+    const { mark, replayed } = undoImportedChange(current, undone, changes);
+    later?.forEach(({ owner, saved }, at) => {
+      Object.assign(saved, replayed[at]);
+      owner.isChanged = true;
+    });
+    return mark;
+  }
+
+  /** What is left to undo of the list that was saved at `position`. */
+  takeOver(undone: ImportedList, position: number): ImportedList {
+    let left = undone;
+    for (const owner of this.steps.filter(step => step.position > position)) {
+      const same = owner.step.lists?.filter(list => list.listId === undone.listId) ?? [];
+      if (!same.length) continue;
+      const repeated = new Set(same.flatMap(list => list.titleIds ?? []));
+      const [passed, rest] = partition(left.addedTitleIds, id => repeated.has(id));
+      owner.step.lists!.unshift({ ...left, addedTitleIds: passed, titleIds: passed });
+      owner.isChanged = true;
+      left = { ...left, addedTitleIds: rest, isNew: false };
     }
-    return without(mark);
+    return left;
   }
 
   async store(tx: Database): Promise<void> {
-    for (const position of this.changed) {
-      const { step, ...key } = this.steps.get(position)!;
-      await tx
-        .update(importChanges)
-        .set({ packed: pack(step) })
-        .where(isStep(key));
+    for (const { step, isChanged, ...key } of this.steps) {
+      if (isChanged) await replaceStep(tx, key, step);
     }
   }
 }

@@ -1,26 +1,20 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { mergeImportRows, type ImportEffects, type MarkChange } from '@twinpicks/core';
+import { mergeImportRows, type ImportEffects } from '@twinpicks/core';
 import chunk from 'lodash/chunk.js';
 import type { UserRow } from '../../accounts/tables';
 import { changeLibrary } from '../../library/change-library';
 import { readMarks, writeMarks } from '../../library/mark-rows';
-import { importList, type ImportedList } from '../../lists/imported-lists';
+import { importList } from '../../lists/imported-lists';
 import type { Services } from '../../services';
 import { lockImport, refusedNow, updateImport } from '../import-store';
-import { pack } from '../packing';
 import { readingOf } from '../review/reading';
-import { importChanges, type StoredImport } from '../tables';
+import type { StoredImport } from '../tables';
 import type { MatchedRows } from './matched-rows';
 import { OfferedLists } from './offered-lists';
 import { mediaTypesOf } from './preview';
+import { addStep, type SavedList, type SavedMark } from './steps';
 
 const MARKS_A_WRITE = 1000;
-
-/** One step of a save, as its undo reads it back. */
-export interface Step {
-  marks?: MarkChange[];
-  lists?: ImportedList[];
-}
 
 /** One transaction holds the marks, the lists, the record of both and the import's status. */
 export async function saveImport(
@@ -37,16 +31,15 @@ export async function saveImport(
   return changeLibrary(db, user.id, async writer => {
     const { tx } = writer;
     const found = await lockImport(tx, seen);
-    const record = (step: Step): Promise<unknown> =>
-      tx.insert(importChanges).values({ importId: found.id, packed: pack(step) });
     const unsaved = await matchedRows.unsaved(tx, found);
     const mediaTypeOf = await mediaTypesOf(catalog, unsaved.keys(), user.id, tx);
     const now = clock.now();
+    const at = now.toISOString();
     const reading = readingOf(found, user.timeZone, now);
     const offered = new OfferedLists(found.lists);
 
     for (const titleIds of chunk([...unsaved.keys()], MARKS_A_WRITE)) {
-      const marks: MarkChange[] = [];
+      const marks: SavedMark[] = [];
       for (const before of await readMarks(tx, user.id, titleIds)) {
         const rows = unsaved.get(before.titleId)!;
         const merged = mergeImportRows(before, rows, mediaTypeOf(before.titleId), reading);
@@ -59,20 +52,22 @@ export async function saveImport(
         }
         saved[merged.effect]++;
         offered.add(before.titleId, rows);
-        if (merged.after !== before) marks.push({ before, after: merged.after });
+        const { after, claim } = merged;
+        marks.push({ before, after: after === before ? undefined : after, claim });
       }
       await writeMarks(
         writer,
-        marks.map(({ after }) => after),
+        marks.flatMap(({ after }) => after ?? []),
       );
-      if (marks.length) await record({ marks });
+      await addStep(tx, found.id, { at, marks });
       await yieldToRequests();
     }
 
-    const lists: ImportedList[] = [];
-    for (const list of offered.filled())
-      lists.push(await importList(writer, list, now.toISOString()));
-    if (lists.length) await record({ lists });
+    const lists: SavedList[] = [];
+    for (const list of offered.filled()) {
+      lists.push({ ...(await importList(writer, list, at)), titleIds: list.titleIds });
+    }
+    if (lists.length) await addStep(tx, found.id, { at, lists });
     const changes = { savedRevision: found.revision, savedAt: now, undoneAt: null };
     return {
       found: await updateImport(tx, found.id, { status: 'saved', ...changes }),
