@@ -4,7 +4,8 @@ import { hashText } from '../hash-index';
 import { forEachPaced } from '../pace';
 import type { Changes } from '../title-rows';
 import { combine } from './combine';
-import { CERTAIN, compareIds, evidence, mayShareId, workOf, type Work } from './same-work';
+import { workOf, type Work } from './facts';
+import { CERTAIN, compareIds, evidence, mayShareId } from './same-work';
 import { WorkIndex } from './work-index';
 
 export interface StoredTitles {
@@ -101,18 +102,23 @@ export class Merger {
   }
 
   private bestMatch(work: Work, isFinal: boolean): Match | undefined {
-    const isOnlyOfName = !isFinal || this.index.countNamesakes(work) === 1;
+    const isOnlyOfName = !isFinal || this.possible(work, this.index.namesakes(work)).length === 1;
     const matches: Match[] = [];
-    for (const id of this.index.candidates(work)) {
-      const title = this.current(id);
-      if (!title) continue;
-      // Spares most candidates the costly comparison of names.
-      const ids = compareIds(work.title, title);
-      if (ids.differ && !ids.agree) continue;
+    for (const title of this.possible(work, this.index.candidates(work))) {
       const strength = evidence(work, workOf(title), isOnlyOfName);
-      if (strength >= (this.claimed.has(id) ? CERTAIN : 1)) matches.push({ title, strength });
+      if (strength >= (this.claimed.has(title.id) ? CERTAIN : 1)) matches.push({ title, strength });
     }
     return matches.sort(strongestFirst)[0];
+  }
+
+  /** The titles that no outside id tells from the work. */
+  private possible(work: Work, ids: Set<string>): CatalogTitle[] {
+    return [...ids].flatMap(id => {
+      const title = this.current(id);
+      if (!title) return [];
+      const { agree, differ } = compareIds(work.title, title);
+      return agree || !differ ? title : [];
+    });
   }
 
   private mergeInto(stored: CatalogTitle, loaded: CatalogTitle): void {

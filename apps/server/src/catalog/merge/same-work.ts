@@ -1,5 +1,5 @@
 import type { CatalogTitle } from '../catalog-title';
-import { areSamePerson, areSpelledAlike, nameForms, personWords, type NameForms } from './names';
+import { compareFacts, type Facts, type Work } from './facts';
 
 /** Evidence of this strength is acted on at once. Anything weaker waits for better rivals. */
 export const CERTAIN = 100;
@@ -9,22 +9,14 @@ const IDS_OF_EDITIONS = /^(isbn|openlibrary)/;
 /** An author may have several books of such a name. */
 const COLLECTION =
   /^(selected|collected|complete|new|short)*(poems|poetry|stories|essays|works|letters|plays)$/;
-const MOST_CREATORS_COMPARED = 6;
 /** A namesake is mostly far more obscure than this. */
 const MOST_FAME_RATIO = 50;
-
-/** A title with its names made ready for comparing. */
-export interface Work {
-  title: CatalogTitle;
-  names: NameForms[];
-  people: string[][];
-}
-
-export const workOf = (title: CatalogTitle): Work => ({
-  title,
-  names: [title.name, ...title.altNames].map(nameForms),
-  people: title.creators.slice(0, MOST_CREATORS_COMPARED).map(personWords),
-});
+/** From a festival or a ban to a film's general release. */
+const MOST_YEARS_TO_RELEASE = 3;
+/** A list of films hardly lacks one with this many votes, so if nothing fits, its year is off. */
+const VOTES_OF_FAMOUS_FILM = 2000;
+/** Below this, a shared name is mostly chance. */
+const VOTES_OF_KNOWN_TITLE = 100;
 
 /** Only IMDb numbers films and shows in one series. */
 export const idScope = (source: string, { mediaType }: CatalogTitle): string =>
@@ -39,57 +31,6 @@ export function compareIds(a: CatalogTitle, b: CatalogTitle): { agree: boolean; 
     else differ ||= !IDS_OF_EDITIONS.test(source);
   }
   return { agree, differ };
-}
-
-const digitsOf = ({ whole }: NameForms): string => whole.replace(/\D/g, '');
-
-type NameMatch = 'same' | 'otherNames' | 'subtitled' | 'alike' | 'none';
-
-function compareNames(a: Work, b: Work): NameMatch {
-  const anyPair = (test: (x: NameForms, y: NameForms) => boolean): boolean =>
-    a.names.some(x => b.names.some(y => test(x, y) || test(y, x)));
-  const isMain = (name: NameForms): boolean => name === a.names[0] || name === b.names[0];
-  if (anyPair((x, y) => x.whole === y.whole && isMain(x))) return 'same';
-  if (anyPair((x, y) => x.whole === y.whole)) return 'otherNames';
-  if (anyPair((x, y) => x.parts.includes(y.whole))) return 'subtitled';
-  const isAlike = (x: NameForms, y: NameForms): boolean =>
-    digitsOf(x) === digitsOf(y) &&
-    (areSpelledAlike(x.whole, y.whole, 6) ||
-      (y.words.length > 0 && ` ${x.words.join(' ')} `.includes(` ${y.words.join(' ')} `)));
-  return anyPair(isAlike) ? 'alike' : 'none';
-}
-
-/** Each is null where either title lacks the fact. */
-interface Facts {
-  name: NameMatch;
-  shareCreator: boolean | null;
-  shareGenre: boolean | null;
-  yearsApart: number | null;
-  /** The longer running time or page count over the shorter. */
-  lengthRatio: number | null;
-  /** The larger vote count over the smaller. */
-  fameRatio: number | null;
-  isOtherInstalment: boolean;
-}
-
-const ratio = (a: number, b: number): number | null => (a && b ? Math.max(a / b, b / a) : null);
-
-function compareFacts(a: Work, b: Work): Facts {
-  const [x, y] = [a.title, b.title];
-  const lengthOf = (title: CatalogTitle): number => title.runtimeMinutes ?? title.pages ?? 0;
-  return {
-    name: compareNames(a, b),
-    shareCreator:
-      a.people.length && b.people.length
-        ? a.people.some(one => b.people.some(other => areSamePerson(one, other)))
-        : null,
-    shareGenre:
-      x.genres.length && y.genres.length ? x.genres.some(g => y.genres.includes(g)) : null,
-    yearsApart: x.year === null || y.year === null ? null : Math.abs(x.year - y.year),
-    lengthRatio: ratio(lengthOf(x), lengthOf(y)),
-    fameRatio: ratio(x.popularity, y.popularity),
-    isOtherInstalment: a.names[0]!.instalment !== b.names[0]!.instalment,
-  };
 }
 
 /** A book's year is often an edition's, and an ancient one's a guess, so the author decides. */
@@ -112,7 +53,9 @@ function evidenceWithoutCreators(facts: Facts, isShow: boolean, isOnlyOfName: bo
   const isAsKnown = fameRatio === null ? shareGenre : fameRatio <= MOST_FAME_RATIO;
   const mayBeAsLong = isShow || lengthRatio === null || isAsLong(facts);
   if (shareGenre === false || !isAsKnown || !mayBeAsLong) return 0;
-  if (yearsApart === null) return isOnlyOfName ? 10 : 0;
+  if (yearsApart === null) {
+    return isOnlyOfName && (shareGenre || facts.fewerVotes >= VOTES_OF_KNOWN_TITLE) ? 10 : 0;
+  }
   return yearsApart === 1 ? 40 : 0;
 }
 
@@ -127,7 +70,7 @@ function screenEvidence(facts: Facts, isShow: boolean, isOnlyOfName: boolean): n
       return yearsApart === 0 && shareGenre && (isShow || isAsLong(facts)) ? 30 : 0;
     if (yearsApart === 0) return name === 'same' ? CERTAIN : 90;
     if (yearsApart === null) return 60;
-    return yearsApart <= (isAsLong(facts) ? 3 : 1) ? 80 - yearsApart : 0;
+    return yearsApart <= (isAsLong(facts) ? MOST_YEARS_TO_RELEASE : 1) ? 80 - yearsApart : 0;
   }
   if (yearsApart === null || shareCreator === false) return 0;
   if (shareCreator && isAsLong(facts) && yearsApart <= (isOtherInstalment ? 0 : 1)) {
@@ -141,16 +84,55 @@ function screenEvidence(facts: Facts, isShow: boolean, isOnlyOfName: boolean): n
   return isSubtitledTwin && shareGenre && fits ? 20 : 0;
 }
 
-/** How strongly two titles are one work: 0 for not, up to `CERTAIN`, and more by an outside id. */
+/** Never an earlier year: a source may well be older than a stored remake. */
+function isLateRelease(loaded: CatalogTitle, stored: CatalogTitle): boolean {
+  const yearsLate = (loaded.year ?? NaN) - (stored.year ?? NaN);
+  return (
+    stored.popularity >= VOTES_OF_FAMOUS_FILM && yearsLate > 0 && yearsLate <= MOST_YEARS_TO_RELEASE
+  );
+}
+
+function isListedSeries(film: CatalogTitle, show: CatalogTitle): boolean {
+  const countWith = (genre: string): number =>
+    [film, show].filter(title => title.genres.includes(genre)).length;
+  return (
+    film.popularity >= VOTES_OF_KNOWN_TITLE &&
+    (film.year === null || film.year === show.year) &&
+    // A cartoon series often has a film of its own name and year.
+    countWith('Animation') === 0 &&
+    countWith('Documentary') !== 1
+  );
+}
+
+/** A film of which only name, year and genres are known may be misdated, or really a series. */
+function isMislisted(film: CatalogTitle, stored: CatalogTitle, facts: Facts): boolean {
+  if (film.mediaType !== 'movie' || film.creators.length || film.runtimeMinutes) return false;
+  const { name, shareMostGenres, fameRatio } = facts;
+  if (name !== 'same' || !shareMostGenres || (fameRatio ?? Infinity) > MOST_FAME_RATIO)
+    return false;
+  return (stored.mediaType === 'tv' ? isListedSeries : isLateRelease)(film, stored);
+}
+
+const areBothOnScreen = (a: Work, b: Work): boolean =>
+  a.title.mediaType !== 'book' && b.title.mediaType !== 'book';
+
+/**
+ * How strongly a loaded title `a` and a stored one `b` are one work: 0 for not, up to `CERTAIN`, and
+ * more by an outside id.
+ */
 export function evidence(a: Work, b: Work, isOnlyOfName: boolean): number {
   const ids = compareIds(a.title, b.title);
   if (ids.agree && !ids.differ) return 2 * CERTAIN;
-  if (a.title.mediaType !== b.title.mediaType || (ids.differ && !ids.agree)) return 0;
+  if (ids.differ && !ids.agree) return 0;
   const facts = compareFacts(a, b);
+  const { mediaType } = a.title;
+  const mayBeMislisted = areBothOnScreen(a, b) && (isOnlyOfName || facts.yearsApart === 0);
+  const lastResort = mayBeMislisted && isMislisted(a.title, b.title, facts) ? 5 : 0;
+  if (mediaType !== b.title.mediaType) return lastResort;
   const strength =
-    a.title.mediaType === 'book'
+    mediaType === 'book'
       ? bookEvidence(facts, COLLECTION.test(a.names[0]!.whole))
-      : screenEvidence(facts, a.title.mediaType === 'tv', isOnlyOfName);
+      : screenEvidence(facts, mediaType === 'tv', isOnlyOfName) || lastResort;
   return ids.agree && strength && facts.name === 'same' ? CERTAIN + strength : strength;
 }
 
@@ -158,9 +140,11 @@ export function evidence(a: Work, b: Work, isOnlyOfName: boolean): number {
 export function mayShareId(a: Work, b: Work): boolean {
   const ids = compareIds(a.title, b.title);
   if (ids.agree && !ids.differ) return true;
-  if (a.title.mediaType !== b.title.mediaType) return false;
   const { name, shareCreator, yearsApart } = compareFacts(a, b);
   const isNear = (yearsApart ?? 0) <= 1;
+  if (a.title.mediaType !== b.title.mediaType) {
+    return areBothOnScreen(a, b) && name === 'same' && isNear && shareCreator === null;
+  }
   if (name === 'same')
     return isNear || shareCreator === true || (!ids.differ && shareCreator === null);
   return !ids.differ && isNear && (name !== 'none' || shareCreator === true);

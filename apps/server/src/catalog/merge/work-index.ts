@@ -1,19 +1,25 @@
 import { HashIndex } from '../hash-index';
-import { idScope, type Work } from './same-work';
+import type { Work } from './facts';
+import { idScope } from './same-work';
 
 /** Past this, a key such as "poems" says little, and the other keys find the work. */
 const MOST_CANDIDATES_FOR_KEY = 100;
 
-function keysOf({ title, names, people }: Work): Set<string> {
-  const { mediaType, externalIds, year } = title;
+/** Films and shows share their keys, since a source may list a series as a film. */
+const shelfOf = ({ title }: Work): string => (title.mediaType === 'book' ? 'book' : 'screen');
+
+function keysOf(work: Work): Set<string> {
+  const { title, names, people } = work;
+  const { externalIds, year } = title;
+  const shelf = shelfOf(work);
   return new Set([
     ...Object.entries(externalIds).map(([source, id]) => `${idScope(source, title)}=${id}`),
     ...names.flatMap(({ whole, parts }) => [
-      `${mediaType}:${whole}`,
-      ...[whole, ...parts].map(name => `${mediaType}:${name}:${year}`),
+      `${shelf}:${whole}`,
+      ...[whole, ...parts].map(name => `${shelf}:${name}:${year}`),
     ]),
     ...people.slice(0, 2).flatMap(person => {
-      const key = `${mediaType}/${person.toSorted().join('')}`;
+      const key = `${shelf}/${person.toSorted().join('')}`;
       const { whole, parts } = names[0]!;
       return [year, whole, ...parts].map(fact => `${key}/${fact}`);
     }),
@@ -40,8 +46,8 @@ export class WorkIndex {
     return found;
   }
 
-  countNamesakes({ title, names }: Work): number {
-    const places = this.places.get(`${title.mediaType}:${names[0]!.whole}`);
-    return new Set(places.map(place => this.ids[place])).size;
+  namesakes(work: Work): Set<string> {
+    const places = this.places.get(`${shelfOf(work)}:${work.names[0]!.whole}`);
+    return new Set(places.map(place => this.ids[place]!));
   }
 }
