@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
@@ -142,6 +144,31 @@ describe('Wikidata', () => {
       },
       { id: 'book:Q4', year: -700 },
     ]);
+  });
+
+  it('reads every form that the JSON format allows, from a file of several gzip members', async () => {
+    const claims = {
+      P31: [claim({ id: 'Q7725634' })],
+      P50: [claim({ 'numeric-id': '6' })],
+      P577: [claim({ time: '+1952', precision: '9' })],
+      P7937: [item(7)],
+    };
+    const lines = [
+      entity(5, en('Odes'), claims),
+      JSON.stringify({ claims: { P31: [item(5)] }, labels: en('Ann Poet'), id: 'Q6' }),
+      entity(7, en('poetry collection')),
+      JSON.stringify({ id: 'P7', labels: en('a property') }),
+    ];
+    const packed = Buffer.concat(lines.map(line => gzipSync(`${line}\n`)));
+    expect(await read(readWikidata, { 'dump.json.gz': packed })).toMatchObject({
+      bad: 0,
+      titles: [{ id: 'book:Q5', year: 1952, creators: ['Ann Poet'], genres: ['Poetry'] }],
+    });
+  });
+
+  it('refuses the bzip2 dump at once', async () => {
+    const file = join(scratchFolder({ 'latest-all.json.bz2': ['BZh9'] }), 'latest-all.json.bz2');
+    await expect(readWikidata([file], new Reading(), 1).next()).rejects.toThrow('.gz');
   });
 
   it('keeps the best known', async () => {

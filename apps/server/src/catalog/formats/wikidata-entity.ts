@@ -42,14 +42,18 @@ export function valuesOf<Value>(
     .flatMap(({ mainsnak }) => shape.safeParse(mainsnak.datavalue?.value).data ?? []);
 }
 
-export const itemNumber = z.object({ 'numeric-id': z.int() }).transform(item => item['numeric-id']);
+// The format allows any number to be written as text. Older dumps have no `id` in a value.
+export const itemNumber = z.union([
+  z.object({ 'numeric-id': z.coerce.number().int() }).transform(item => item['numeric-id']),
+  z.object({ id: z.string().regex(/^Q\d+$/) }).transform(item => Number(item.id.slice(1))),
+]);
 export const text = z.string();
 export const monolingualText = z.object({ text }).transform(value => value.text);
 export const quantity = z.object({ amount: z.coerce.number().positive(), unit: text });
 
 /** Precision 9 is a year; less is a decade or a century. */
 export const year = z
-  .object({ time: text.regex(/^[+-]0*\d{1,4}-/), precision: z.number().min(9) })
+  .object({ time: text.regex(/^[+-]0*\d{1,4}(-|$)/), precision: z.coerce.number().min(9) })
   .transform(({ time }) => Number.parseInt(time, 10));
 
 /** "mul" is the label for every language that has none of its own. */

@@ -21,6 +21,7 @@ const PROPERTY = {
   authorName: 'P2093',
   tmdbFilm: 'P4947',
   tmdbShow: 'P4983',
+  form: 'P7937',
 };
 
 /** The classes that make an item a title, by item number. Their names also count as genres. */
@@ -36,6 +37,7 @@ export const CLASSES = new Map<number, [MediaType, string]>([
   [20650540, ['movie', 'anime film']],
   [29168811, ['movie', 'animated feature film']],
   [5398426, ['tv', 'television series']],
+  [15416, ['tv', 'television program']],
   [526877, ['tv', 'web series']],
   [581714, ['tv', 'animated series']],
   [1259759, ['tv', 'miniseries']],
@@ -43,7 +45,9 @@ export const CLASSES = new Map<number, [MediaType, string]>([
   [117467246, ['tv', 'animated television series']],
   [571, ['book', 'book']],
   [8261, ['book', 'novel']],
+  [25379, ['book', 'play']],
   [149537, ['book', 'novella']],
+  [1279564, ['book', 'short story collection']],
   [7725634, ['book', 'literary work']],
   [47461344, ['book', 'written work']],
 ]);
@@ -112,7 +116,7 @@ export function draftTitle(entity: wikidata.Entity): WikidataDraft | null {
   return {
     sitelinks,
     people: items(role).slice(0, MOST_CREATORS),
-    genres: [...items(PROPERTY.genre), ...classes],
+    genres: [...items(PROPERTY.genre), ...items(PROPERTY.form), ...classes],
     line: {
       id: `${mediaType}:${entity.id}`,
       mediaType,

@@ -9,9 +9,9 @@ import { anyLabel, parseEntity } from './wikidata-entity';
 import { CLASSES, draftTitle, type WikidataDraft } from './wikidata-title';
 
 // Nearly every line is something else, and these find that out without parsing it.
-const NAMES_A_CLASS = new RegExp(`"numeric-id": ?(?:${[...CLASSES.keys()].join('|')})\\b`);
-/** An entity's own id comes before its statements. */
-const OWN_ID = /"id": ?"Q(\d+)"/;
+const NAMES_A_CLASS = new RegExp(`id": ?"?Q?(?:${[...CLASSES.keys()].join('|')})\\b`);
+/** Where an entity's own id stands before all that is nested, as it does in every dump so far. */
+const OWN_ID = /^\{[^{]*?"id": ?"[A-Z](\d+)"/;
 
 const isArrayBracket = (line: string): boolean => line === '[' || line === ']';
 const isWholeObject = (line: string): boolean =>
@@ -36,9 +36,10 @@ async function readLabels(
   const labels = new Map<number, string>();
   for await (const lines of reading.lines('Reading people and genres', files)) {
     for (const line of lines) {
-      const item = Number(OWN_ID.exec(line)?.[1]);
-      const entity = wanted.has(item) ? parseEntity(line) : undefined;
-      const label = entity?.id === `Q${item}` && anyLabel(entity);
+      const ownId = OWN_ID.exec(line)?.[1];
+      const entity = !ownId || wanted.has(Number(ownId)) ? parseEntity(line) : undefined;
+      const item = entity?.id.startsWith('Q') ? Number(entity.id.slice(1)) : NaN;
+      const label = entity && wanted.has(item) && anyLabel(entity);
       if (label) labels.set(item, label);
     }
   }

@@ -6,12 +6,15 @@ import { createGunzip } from 'node:zlib';
 import { OperatorError } from '../../operator-error';
 
 const CHUNK_BYTES = 2 ** 17;
+/** Lets the next chunks be unpacked in another thread while this one is read. */
+const UNPACKING = { chunkSize: CHUNK_BYTES, readableHighWaterMark: 8 * CHUNK_BYTES };
 
 /** The files named, and those of each folder whose names fit. */
 export function listFiles(paths: string[], fits: RegExp, wanted: string): string[] {
   const files = paths.flatMap(path => {
     const stats = statSync(path, { throwIfNoEntry: false });
     if (!stats) throw new OperatorError(`There is no file or folder ${path}`);
+    if (path.endsWith('.bz2')) throw new OperatorError(`Cannot read ${path}: take the .gz dump`);
     if (!stats.isDirectory()) return [path];
     const names = readdirSync(path).filter(name => fits.test(name) && !name.startsWith('.'));
     return names.sort().map(name => join(path, name));
@@ -34,7 +37,7 @@ export async function* readChunks(
   const raw = createReadStream(file, { highWaterMark: CHUNK_BYTES });
   // The pipeline's failures also end its last stream, and are caught there.
   const chunks = file.endsWith('.gz')
-    ? pipeline(raw, createGunzip({ chunkSize: CHUNK_BYTES }), () => undefined)
+    ? pipeline(raw, createGunzip(UNPACKING), () => undefined)
     : raw;
   try {
     for await (const chunk of chunks) {
