@@ -4,18 +4,30 @@ import { areSamePerson, areSpelledAlike, nameForms, personWords, type NameForms 
 
 const MOST_CREATORS_COMPARED = 6;
 
-/** A title with its names made ready for comparing. */
-export interface Work {
-  title: CatalogTitle;
-  names: NameForms[];
-  people: string[][];
+/** A title with its names made ready for comparing. That is costly, so it waits until they are read. */
+export class Work {
+  private nameForms?: NameForms[];
+  private personWords?: string[][];
+
+  constructor(readonly title: CatalogTitle) {}
+
+  get names(): NameForms[] {
+    return (this.nameForms ??= [this.title.name, ...this.title.altNames].map(nameForms));
+  }
+
+  get people(): string[][] {
+    const { creators } = this.title;
+    return (this.personWords ??= creators.slice(0, MOST_CREATORS_COMPARED).map(personWords));
+  }
 }
 
-export const workOf = (title: CatalogTitle): Work => ({
-  title,
-  names: [title.name, ...title.altNames].map(nameForms),
-  people: title.creators.slice(0, MOST_CREATORS_COMPARED).map(personWords),
-});
+export const doShareCreator = (a: Work, b: Work): boolean | null =>
+  a.people.length && b.people.length
+    ? a.people.some(one => b.people.some(other => areSamePerson(one, other)))
+    : null;
+
+export const yearsBetween = ({ title: a }: Work, { title: b }: Work): number | null =>
+  a.year === null || b.year === null ? null : Math.abs(a.year - b.year);
 
 const digitsOf = ({ whole }: NameForms): string => whole.replace(/\D/g, '');
 
@@ -60,13 +72,10 @@ export function compareFacts(a: Work, b: Work): Facts {
   const sharedGenres = intersection(x.genres, y.genres).length;
   return {
     name: compareNames(a, b),
-    shareCreator:
-      a.people.length && b.people.length
-        ? a.people.some(one => b.people.some(other => areSamePerson(one, other)))
-        : null,
+    shareCreator: doShareCreator(a, b),
     shareGenre: fewerGenres ? sharedGenres > 0 : null,
     shareMostGenres: sharedGenres > 0 && 2 * sharedGenres >= fewerGenres,
-    yearsApart: x.year === null || y.year === null ? null : Math.abs(x.year - y.year),
+    yearsApart: yearsBetween(a, b),
     lengthRatio: ratio(lengthOf(x), lengthOf(y)),
     fameRatio: ratio(x.popularity, y.popularity),
     fewerVotes: Math.min(x.popularity, y.popularity),

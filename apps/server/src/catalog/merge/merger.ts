@@ -4,7 +4,7 @@ import { hashText } from '../hash-index';
 import { forEachPaced } from '../pace';
 import type { Changes } from '../title-rows';
 import { combine } from './combine';
-import { workOf, type Work } from './facts';
+import { Work } from './facts';
 import { CERTAIN, compareIds, evidence, mayShareId } from './same-work';
 import { WorkIndex } from './work-index';
 
@@ -52,7 +52,7 @@ export class Merger {
 
   /** Call for each title that another writer stores. */
   readonly notice = (title: CatalogTitle): void => {
-    if (this.options.findsSameWorks) this.index.add(workOf(title));
+    if (this.options.findsSameWorks) this.index.add(new Work(title));
   };
 
   /** The changes must be stored before the next call. `isFinal` is for what `takeHeld` gave. */
@@ -81,12 +81,12 @@ export class Merger {
   private place(title: CatalogTitle, isFinal: boolean): void {
     const holder = this.current(title.id);
     if (holder) {
-      if (mayShareId(workOf(title), workOf(holder))) return this.mergeInto(holder, title);
+      if (mayShareId(new Work(title), new Work(holder))) return this.mergeInto(holder, title);
       // The same suffix every time, so that the next load finds it again.
       const suffix = hashText(`${title.id} ${title.name} ${title.year}`).toString(36);
       return this.place({ ...title, id: `${title.id.slice(0, 190)}~${suffix}` }, isFinal);
     }
-    const work = this.options.findsSameWorks ? workOf(title) : null;
+    const work = this.options.findsSameWorks ? new Work(title) : null;
     const match = work && this.bestMatch(work, isFinal);
     if (!match) {
       this.added++;
@@ -105,7 +105,7 @@ export class Merger {
     const isOnlyOfName = !isFinal || this.possible(work, this.index.namesakes(work)).length === 1;
     const matches: Match[] = [];
     for (const title of this.possible(work, this.index.candidates(work))) {
-      const strength = evidence(work, workOf(title), isOnlyOfName);
+      const strength = evidence(work, new Work(title), isOnlyOfName);
       if (strength >= (this.claimed.has(title.id) ? CERTAIN : 1)) matches.push({ title, strength });
     }
     return matches.sort(strongestFirst)[0];

@@ -1,5 +1,5 @@
 import type { CatalogTitle } from '../catalog-title';
-import { compareFacts, type Facts, type Work } from './facts';
+import { compareFacts, doShareCreator, yearsBetween, type Facts, type Work } from './facts';
 
 /** Evidence of this strength is acted on at once. Anything weaker waits for better rivals. */
 export const CERTAIN = 100;
@@ -24,10 +24,11 @@ export const idScope = (source: string, { mediaType }: CatalogTitle): string =>
 
 export function compareIds(a: CatalogTitle, b: CatalogTitle): { agree: boolean; differ: boolean } {
   let [agree, differ] = [false, false];
-  for (const [source, id] of Object.entries(a.externalIds)) {
+  for (const source in a.externalIds) {
     const other = b.externalIds[source];
-    if (typeof other !== 'string' || idScope(source, a) !== idScope(source, b)) continue;
-    if (other === id) agree = true;
+    if (typeof other !== 'string') continue;
+    if (a.mediaType !== b.mediaType && idScope(source, a) !== idScope(source, b)) continue;
+    if (other === a.externalIds[source]) agree = true;
     else differ ||= !IDS_OF_EDITIONS.test(source);
   }
   return { agree, differ };
@@ -37,7 +38,7 @@ export function compareIds(a: CatalogTitle, b: CatalogTitle): { agree: boolean; 
 function bookEvidence(facts: Facts, isCollection: boolean): number {
   const { name, shareCreator, yearsApart, isOtherInstalment } = facts;
   const isNear = yearsApart !== null && yearsApart <= 1;
-  if (shareCreator === false || (isCollection && !isNear)) return 0;
+  if (isCollection && !isNear) return 0;
   if (!shareCreator) return name === 'same' && yearsApart === 0 ? 40 : 0;
   if (name === 'same') return isOtherInstalment && !isNear ? 50 : CERTAIN;
   if (isOtherInstalment || !isNear) return 0;
@@ -116,6 +117,12 @@ function isMislisted(film: CatalogTitle, stored: CatalogTitle, facts: Facts): bo
 const areBothOnScreen = (a: Work, b: Work): boolean =>
   a.title.mediaType !== 'book' && b.title.mediaType !== 'book';
 
+/** Most candidates are, and this spares them the comparison of names. */
+const arePlainlyNamesakes = (a: Work, b: Work): boolean =>
+  a.title.mediaType === 'book'
+    ? doShareCreator(a, b) === false
+    : (yearsBetween(a, b) ?? 0) > MOST_YEARS_TO_RELEASE;
+
 /**
  * How strongly a loaded title `a` and a stored one `b` are one work: 0 for not, up to `CERTAIN`, and
  * more by an outside id.
@@ -123,7 +130,7 @@ const areBothOnScreen = (a: Work, b: Work): boolean =>
 export function evidence(a: Work, b: Work, isOnlyOfName: boolean): number {
   const ids = compareIds(a.title, b.title);
   if (ids.agree && !ids.differ) return 2 * CERTAIN;
-  if (ids.differ && !ids.agree) return 0;
+  if ((ids.differ && !ids.agree) || arePlainlyNamesakes(a, b)) return 0;
   const facts = compareFacts(a, b);
   const { mediaType } = a.title;
   const mayBeMislisted = areBothOnScreen(a, b) && (isOnlyOfName || facts.yearsApart === 0);

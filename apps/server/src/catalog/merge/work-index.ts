@@ -30,16 +30,18 @@ function keysOf(work: Work): Set<string> {
 export class WorkIndex {
   private readonly ids: string[] = [];
   private readonly places = new HashIndex();
+  /** A new title is looked up and then added. */
+  private last?: { work: Work; keys: Set<string> };
 
   /** A title that has changed is simply added again. */
   add(work: Work): void {
-    for (const key of keysOf(work)) this.places.add(key, this.ids.length);
+    for (const key of this.keysOf(work)) this.places.add(key, this.ids.length);
     this.ids.push(work.title.id);
   }
 
   candidates(work: Work): Set<string> {
     const found = new Set<string>();
-    for (const key of keysOf(work)) {
+    for (const key of this.keysOf(work)) {
       const places = this.places.get(key).slice(0, MOST_CANDIDATES_FOR_KEY);
       for (const place of places) found.add(this.ids[place]!);
     }
@@ -49,5 +51,10 @@ export class WorkIndex {
   namesakes(work: Work): Set<string> {
     const places = this.places.get(`${shelfOf(work)}:${work.names[0]!.whole}`);
     return new Set(places.map(place => this.ids[place]!));
+  }
+
+  private keysOf(work: Work): Set<string> {
+    if (this.last?.work !== work) this.last = { work, keys: keysOf(work) };
+    return this.last.keys;
   }
 }
