@@ -1,26 +1,10 @@
 import type { MediaType } from '@twinpicks/core';
 import { Catalog } from '../catalog/catalog';
-import type { CatalogTitle } from '../catalog/catalog-title';
+import { titleFrom, type CatalogTitle } from '../catalog/catalog-title';
 
 export function makeTitle(id: string, fields: Partial<CatalogTitle> = {}): CatalogTitle {
-  return {
-    id,
-    mediaType: id.split(':')[0] as MediaType,
-    name: id,
-    altNames: [],
-    year: 2000,
-    creators: [],
-    genres: [],
-    posterUrl: null,
-    synopsis: null,
-    externalIds: {},
-    runtimeMinutes: null,
-    pages: null,
-    popularity: 1000,
-    averageRating: null,
-    ownerId: null,
-    ...fields,
-  };
+  const mediaType = id.split(':')[0] as MediaType;
+  return titleFrom({ id, mediaType, name: id, year: 2000, popularity: 1000, ...fields });
 }
 
 const GENRES = ['Drama', 'Comedy', 'Thriller', 'Science Fiction', 'Romance', 'Horror'];

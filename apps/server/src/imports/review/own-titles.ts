@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { foldText, type OwnTitle } from '@twinpicks/core';
 import { eq } from 'drizzle-orm';
-import type { CatalogTitle } from '../../catalog/catalog-title';
+import { titleFrom, type CatalogTitle } from '../../catalog/catalog-title';
 import { storeTitles } from '../../catalog/store-titles';
 import { titles } from '../../catalog/tables';
 import type { Database } from '../../db/database';
@@ -12,23 +12,14 @@ const keyOf = ({ mediaType, name, year, creator }: OwnTitle): string =>
 
 /** The same description always gives the same id, so a title is never added twice. */
 function makeOwnTitle(ownerId: string, own: OwnTitle): CatalogTitle {
-  return {
+  return titleFrom({
     id: `${own.mediaType}:own-${hash('sha256', `${ownerId}\n${keyOf(own)}`).slice(0, 24)}`,
     mediaType: own.mediaType,
     name: own.name,
-    altNames: [],
     year: own.year ?? null,
     creators: own.creator ? [own.creator] : [],
-    genres: [],
-    posterUrl: null,
-    synopsis: null,
-    externalIds: {},
-    runtimeMinutes: null,
-    pages: null,
-    popularity: 0,
-    averageRating: null,
     ownerId,
-  };
+  });
 }
 
 /** The titles that one user has added, which nobody else sees. */
