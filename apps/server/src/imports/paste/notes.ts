@@ -1,5 +1,14 @@
 import type { MediaType } from '@twinpicks/core';
-import { BARE_RATING, type RatingHabits, readRating, SCALED_RATING } from './ratings';
+import {
+  BARE_RATING,
+  GRADE,
+  RATING_LABEL,
+  type RatingHabits,
+  readRating,
+  SCALED_RATING,
+  SIGNED_GRADE,
+  WORDED_RATING,
+} from './ratings';
 import { type Label, labelIn, MONTH } from './vocabulary';
 
 /** What a line says besides the name. */
@@ -66,9 +75,15 @@ const RULES: NoteRule[] = [
     String.raw`(?:on )?${DATE}|${DAY} ${MONTH},? ${YEAR}|(?:${AFTER_MARK}|on |in )${WORDED_DATE}|^\d\d?/(?!10|5)\d\d?`,
     nothing,
   ],
-  [String.raw`(?:(?:my )?(?:rating|rated|score):? ?)?(?:${SCALED_RATING})`, rating],
+  [String.raw`(?:${RATING_LABEL})?(?:${SCALED_RATING})`, rating],
   [String.raw`(?:my )?(?:rating|rated|score):? ?${BARE_RATING}`, rating],
   [String.raw`(?<=[-–—:=|,)] )${BARE_RATING}(?= ?\|?$)`, rating],
+  // Names hold words and letters such as these, so they count only at the end of a phrase.
+  [String.raw`(?<=[ (])(?:${RATING_LABEL})?(?:${WORDED_RATING})${BEFORE_MARK}`, rating],
+  [
+    String.raw`(?:(?<=[ (])(?:${RATING_LABEL}${GRADE}|${SIGNED_GRADE})|(?<=[-–—:=|)] )${GRADE})(?=$|[,)]| [-–—|(])`,
+    rating,
+  ],
   [String.raw`(?<= )['’]\d\d`, shortYearIn],
   [String.raw`${YEAR} ${TYPE}`, text => ({ ...yearIn(text), ...labelIn(text) })],
   // A line that opens with a year opens with its name, as in "1917 - 2019", and with no span of years.

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { makeTitle } from '../../testing/titles';
 import { matcherOf, TRICKY_TITLES } from '../matching/testing';
 import { readPaste } from './read-paste';
 
@@ -38,6 +39,13 @@ it.each([
   ['☐ Alien', 'alien watchlist'],
   ['Fargo ★★★½', 'fargo watched 7'],
   ['Fargo (1996) 4,5/5', 'fargo watched 9'],
+  ['Fargo - nine out of ten', 'fargo watched 9'],
+  ['Fargo, Three and a half stars - slow', 'fargo watched 7'],
+  ['Fargo (4 out of five)', 'fargo watched 8'],
+  ['Heat (1995) - A-', 'heat watched 9'],
+  ['Heat B+ (long)', 'heat watched 8'],
+  ['Heat, grade: C', 'heat watched 5'],
+  ['Heat - B', 'heat'],
   ['Heat (8.3)', 'heat'],
   ['Heat (Mann, 1995) 8', 'heat watched 8'],
   ['❌ Alien', 'alien watchlist'],
@@ -90,6 +98,21 @@ it("takes stars under a wish list's heading for a viewing, and an average for no
   ]);
 });
 
+it('takes a plain letter for a grade among other grades, but never a part of a name', async () => {
+  const names = ['Easy A', 'Plan', 'A Beautiful Mind', 'Five Stars', 'Plan B'];
+  const named = await matcherOf(names.map(name => makeTitle(`movie:${name}`, { name })));
+  const text = 'Plan B - C+\nEasy A\nEasy A: F\nBeautiful Mind, A\nFive Stars\nPlan five stars';
+  const lines = [...readPaste(text, named, { mediaType: 'movie' })];
+  expect(lines.map(({ match, rating }) => [match.title?.name, rating])).toEqual([
+    ['Plan B', 6],
+    ['Easy A', null],
+    ['Easy A', 1],
+    ['A Beautiful Mind', null],
+    ['Five Stars', null],
+    ['Plan', 10],
+  ]);
+});
+
 it('reads a table by its header, and several titles on a line', () => {
   const table = '| Year | Title | Rating |\n|---|---|---|\n| 1984 | Dune | 6/10 |';
   expect(gist(table)).toEqual(['-', '-', 'dune-1984 watched 6']);
@@ -101,7 +124,15 @@ it('finds any title under any bullet, year and rating', () => {
     title: fc.constantFrom(...TRICKY_TITLES),
     bullet: fc.constantFrom('', '- ', '• ', '\t* ', '7. ', '2) '),
     year: fc.constantFrom(' (#)', ' [#]', ', #', ' - #', ' #'),
-    rating: fc.constantFrom('', ' 8/10', ' - ★★★★', ' 4/5', ': 4 stars'),
+    rating: fc.constantFrom(
+      '',
+      ' 8/10',
+      ' - ★★★★',
+      ' 4/5',
+      ': 4 stars',
+      ' - B+',
+      ' eight out of ten',
+    ),
   });
   const property = fc.property(line, ({ title, bullet, year, rating }) => {
     const text = bullet + title.name + year.replace('#', title.year) + rating;

@@ -1,9 +1,13 @@
+import { NUMERALS } from '../../catalog/numerals';
+
 /** How one paste writes its ratings, where a single line cannot tell. */
 export interface RatingHabits {
   /** What a number with no scale is out of. Null where the paste does not show it. */
   bareScale: number | null;
   /** Among runs of stars, one star is a rating; elsewhere it marks a favourite. */
   countsStars: boolean;
+  /** Among grades, a letter with no sign is one too; elsewhere it may be anything. */
+  givesGrades: boolean;
 }
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d\d?|\s?½)?`;
@@ -20,6 +24,30 @@ export const SCALED_RATING = [
 
 export const BARE_RATING = NUMBER;
 
+export const RATING_LABEL = '(?:my )?(?:rating|rated|score|grade):? ?';
+
+const WORD = '(?:one|two|three|four|five|six|seven|eight|nine|ten)';
+const HALF = ' and a half';
+export const WORDED_RATING = `(?:${WORD}|${NUMBER})(?:${HALF})? ?(?:out of|/) ?(?:ten|five|10|5)(?: stars)?|${WORD}(?:${HALF})? stars|one star`;
+
+const inFigures = (text: string): string =>
+  text
+    .toLowerCase()
+    .replace(new RegExp(`\\b${WORD}\\b`, 'g'), word => NUMERALS.get(word)![0]!)
+    .replace(HALF, '.5');
+
+/** Even steps from 1 to 10. */
+const GRADES = 'F D- D D+ C- C C+ B- B B+ A- A A+'.split(' ');
+export const SIGNED_GRADE = '[A-D][-+−]';
+export const GRADE = `(?:${SIGNED_GRADE}|[A-DF])`;
+
+const WHOLE_GRADE = new RegExp(`^(${RATING_LABEL})?(${GRADE})$`, 'i');
+
+function readGrade(grade: string, givesGrades: boolean): number | null {
+  const step = GRADES.indexOf(grade.toUpperCase().replace('−', '-'));
+  return grade.length > 1 || givesGrades ? Math.round(1 + (9 * step) / (GRADES.length - 1)) : null;
+}
+
 export function numberIn(text: string): number | null {
   const found = /(\d+(?:[.,]\d+)?)(\s?½)?/.exec(text);
   return found && Number(found[1]!.replace(',', '.')) + (found[2] ? 0.5 : 0);
@@ -31,7 +59,11 @@ function outOfTen(value: number, scale: number | null): number | null {
 }
 
 /** 1 to 10, or null for a rating that is out of range or whose scale is unknown. */
-export function readRating(text: string, { bareScale, countsStars }: RatingHabits): number | null {
+export function readRating(written: string, habits: RatingHabits): number | null {
+  const { bareScale, countsStars, givesGrades } = habits;
+  const [, label, grade] = WHOLE_GRADE.exec(written) ?? [];
+  if (grade) return readGrade(grade, givesGrades || Boolean(label));
+  const text = inFigures(written);
   const hasNumber = /^\D*\d/.test(text.replace(/(?<=[★⭐*]\uFE0F? ?)1\/2/u, ''));
   if (!hasNumber) {
     const full = text.match(/[★⭐🌟✭*]/gu)?.length ?? 0;
@@ -62,10 +94,14 @@ const BARE_AT_LINE_END = new RegExp(
   'gim',
 );
 
+const GRADE_AT_LINE_END = new RegExp(String.raw`(?<=[-–—:=|)] |\t)${GRADE}(?= ?\|?$)`, 'gm');
+
 export function ratingHabitsOf(text: string): RatingHabits {
   const values = Array.from(text.matchAll(BARE_AT_LINE_END), found => numberIn(found[1]!)!);
+  const grades = text.match(GRADE_AT_LINE_END) ?? [];
   return {
     bareScale: scaleOf(values),
     countsStars: new RegExp(`${STAR} ?${STAR}`, 'u').test(text),
+    givesGrades: grades.length >= 3 || grades.some(grade => grade.length > 1),
   };
 }

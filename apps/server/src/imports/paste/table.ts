@@ -8,7 +8,7 @@ const COLUMN_NAMES = {
   title:
     /^(?:(?:film|movie|show|book) )?(?:title|name)$|^(?:film|movie|show|series|book|tv show)s?$/,
   year: /^(?:release )?year$|^released$/,
-  rating: /^(?:my |your )?(?:rating|score|stars)(?: (?:out of )?\d+)?$/,
+  rating: /^(?:my |your )?(?:rating|score|stars|grade)(?: (?:out of )?\d+)?$/,
   creator: /^(?:director|author|creator|writer)s?$|^(?:directed )?by$/,
   state: /^(?:status|state|shelf|watched|seen|read|done|finished)$/,
   type: /^(?:type|kind|format|medium|category)$/,
@@ -76,6 +76,7 @@ export class Table {
           ...habits,
           bareScale: this.bareScale,
           countsStars: true,
+          givesGrades: true,
         }),
         state: this.stateOf(cell('state')),
         mediaType: labelIn(cell('type')).mediaType,
