@@ -1,5 +1,6 @@
 import type { MediaType } from '@twinpicks/core';
 import type { CatalogTitle } from '../../catalog/catalog-title';
+import { isChanceLikeness } from './chance-likeness';
 import { type CreatorFit, fitCreators, readPeople } from './creators';
 import { DOUBT, type Hints, type Reading } from './match';
 import { readNames, type WholeName } from './name';
@@ -38,6 +39,10 @@ export interface Candidate<Kind extends Reading = Reading> extends Evidence {
 const MAX_NAMES = 4;
 const RANK_PER_DOUBT = 2;
 const HINT_RANK = 4;
+/** The doubt that an equal year takes away. */
+const YEAR_CREDIT = 1.5;
+const LOOSE_NAME_DOUBT = DOUBT.sure + YEAR_CREDIT;
+const MOST_NAME_DOUBT = DOUBT.offer + YEAR_CREDIT;
 const SHORT_MINUTES = 40;
 /** A title is well known from this share of the most popular title's votes. */
 export const WELL_KNOWN_FAME = 1 / 100;
@@ -59,7 +64,7 @@ function yearDoubt(
   { title, name, creator, gap, fame }: Evidence,
 ): number {
   if (gap === null) return 0;
-  if (gap === 0) return -1.5;
+  if (gap === 0) return -YEAR_CREDIT;
   // A festival showing and the release often fall in different years.
   if (gap === 1) return name.kind === 'same' ? 0 : 0.75;
   // A book's year may be an edition's, and a show's may be a later season's.
@@ -97,6 +102,21 @@ function isObscureNamesake(
   // A source that counts no votes leaves them at 0.
   const isObscure = fame < OBSCURE_FAME && (title.popularity > 0 || title.mediaType === 'movie');
   return isObscure && names[0]!.words.length <= maxWords && index.isCommonplace(names[0]!);
+}
+
+/** A service does not mistype, so a loosely like name must share something that tells. */
+function isUnrelated(
+  { reading, names }: Asked,
+  { title, name, creator, gap }: Evidence,
+  index: TitleIndex,
+): boolean {
+  if (reading.query.origin !== 'exported' || creator === 'agrees') return false;
+  const isSetOff = name.kind === 'part' && gap === 0;
+  if (name.doubt <= (isSetOff ? DOUBT.offer : LOOSE_NAME_DOUBT)) return false;
+  const tells = (own: WholeName, held: WholeName): boolean =>
+    fitNames([own], [held]).doubt <= MOST_NAME_DOUBT &&
+    !isChanceLikeness(own, held, gap === 0, index);
+  return !names.some(own => index.namesOf(title).some(held => tells(own, held)));
 }
 
 function objectionTo(asked: Asked, evidence: Evidence, index: TitleIndex): Objection | null {
@@ -140,13 +160,14 @@ export function weigh<Kind extends Reading>(
   const creator = fitCreators(asked.people, title.creators);
   if (reading.isCreatorGuessed && creator !== 'agrees') return null;
   const name = fitNames(asked.names, index.namesOf(title));
-  if (name.doubt > DOUBT.offer + 1.5) return null;
+  if (name.doubt > MOST_NAME_DOUBT) return null;
   const gap = year === null || title.year === null ? null : Math.abs(year - title.year);
   const fame = index.fameOf(title);
   // With nothing but a loose likeness to go by, a person meant a well-known title or none.
   if (year === null && name.doubt > 5.5 && fame < WELL_KNOWN_FAME && creator !== 'agrees')
     return null;
   const evidence = { title, name, creator, gap, fame };
+  if (isUnrelated(asked, evidence, index)) return null;
 
   const doubt =
     reading.doubt +

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { makeTitle } from '../../testing/titles';
 import { matcherOf, TRICKY_TITLES } from './testing';
 
 const matcher = await matcherOf(TRICKY_TITLES);
@@ -52,6 +53,27 @@ it.each([
   ],
 ])('matches %s', (_, id, name, year = null, more = {}) => {
   expect(match(name, year, more).title?.id).toBe(id);
+});
+
+describe('a loosely like name', async () => {
+  const names = ['The Other Son', 'Son of Saul', 'Bad Son', 'Good Son', 'Rose', 'La tía Alejandra'];
+  const loose = await matcherOf([
+    ...names.map(name => makeTitle(`movie:${name}`, { name, year: 2012 })),
+    makeTitle('movie:mirror', { name: 'Black Mirror', year: null }),
+    makeTitle('tv:mirror', { name: 'Black Mirror', year: 2011 }),
+  ]);
+
+  it.each([
+    ["A Mother's Son", 2012, 'exported', 'unmatched'],
+    ["A Mother's Son", 2012, 'typed', 'ambiguous'],
+    ['Bosé', 2013, 'exported', 'unmatched'],
+    ['Bosé', 2012, 'exported', 'ambiguous'],
+    ['Aunt Alejandra', 2013, 'exported', 'ambiguous'],
+    ['Black Mirror: Nosedive', 2016, 'exported', 'unmatched'],
+  ])('%s of %i, %s, is %s', (name, year, origin, status) => {
+    const query = { names: [name], year, mediaType: 'movie', isTypeCertain: false, origin };
+    expect(loose.match(query).status).toBe(status);
+  });
 });
 
 it('asks between close namesakes, and says why', () => {

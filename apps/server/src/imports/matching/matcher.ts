@@ -113,8 +113,11 @@ export class Matcher {
     pool: Candidate[],
   ): CatalogTitle | undefined {
     if (query.origin !== 'exported' || !otherTypes(query).includes('tv')) return undefined;
-    const isClose = ({ title, doubt, name }: Candidate): boolean =>
-      title.mediaType === 'tv' ? name.kind === 'same' : doubt <= DOUBT.ask + 1;
+    const isClose = ({ title, doubt, name }: Candidate): boolean => {
+      // An undated film that has only the show's name is no better a guess than the show.
+      const mayBeShow = title.year === null && name.kind === 'part' && !name.isShortened;
+      return title.mediaType === 'tv' || mayBeShow ? name.kind === 'same' : doubt <= DOUBT.ask + 1;
+    };
     if (pool.some(isClose)) return undefined;
     const { tv } = this.indexes;
     return names

@@ -21,7 +21,7 @@ const UNINDEXED_WORDS = new Set('of in to on for de la with'.split(' '));
 
 const inYear = (hash: number, year: number): number => Math.imul(hash ^ year, 0x9e3779b1) >>> 0;
 
-function indexedWords({ words }: Name): string[] {
+export function indexedWords({ words }: Name): string[] {
   return words.filter(word => !UNINDEXED_WORDS.has(word)).slice(0, MAX_WORDS);
 }
 
@@ -100,9 +100,13 @@ export class TitleIndex {
 
   /** Whether many titles use every word of the name, as with "Mother" but not "Nomadland". */
   isCommonplace(name: Name): boolean {
-    return indexedWords(name).every(
-      word => this.postings.first(COMMON_WORD_USES, hashText(word)).length === COMMON_WORD_USES,
-    );
+    return indexedWords(name).every(word => this.isCommon(word));
+  }
+
+  /** Whether several titles use the word, and at least this share of all. */
+  isCommon(word: string, share = 0): boolean {
+    const uses = Math.max(COMMON_WORD_USES, Math.ceil(share * this.titles.length));
+    return this.postings.first(uses, hashText(word)).length === uses;
   }
 
   /** Whether other titles go on from this name, with a subtitle or a number. */
