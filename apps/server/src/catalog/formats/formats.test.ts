@@ -44,6 +44,16 @@ it.each([
   [['Time travel', 'Cold War', 'History and criticism', 'Western Australia'], ''],
 ])('maps the genres %j', (labels, genres) => expect(mapGenres(labels).join()).toBe(genres));
 
+it('reads the numbers of a title line from text too', () => {
+  const line = { id: 'a', mediaType: 'movie', name: 'A', year: '1999', averageRating: '8.5' };
+  expect(readTitleLine(line)).toMatchObject({ year: 1999, averageRating: 8.5 });
+  expect(['', 'n/a', '11'].map(text => readTitleLine({ ...line, averageRating: text }))).toEqual([
+    null,
+    null,
+    null,
+  ]);
+});
+
 describe('MovieLens', () => {
   it.each([
     ['Postman, The (Postino, Il) (1994) ', 'The Postman', ['Il Postino'], 1994],

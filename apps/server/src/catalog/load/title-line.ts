@@ -10,14 +10,19 @@ const MAX_LIST_LENGTH = 200;
 
 const name = z.string().trim().max(MAX_NAME_LENGTH);
 const names = z.array(name).max(MAX_LIST_LENGTH).nullish();
-const length = z.number().min(0).max(1_000_000).nullish();
+/** A file that was converted from CSV has its numbers as text. */
+const numeric = (range: z.ZodNumber): z.ZodOptional<z.ZodType<number | null, unknown>> =>
+  z
+    .union([range, z.string().regex(z.regexes.number).transform(Number).pipe(range), z.null()])
+    .optional();
+const length = numeric(z.number().min(0).max(1_000_000));
 
 const lineSchema = z.object({
   id: titleIdSchema,
   mediaType: mediaTypeSchema,
   name: name.min(1),
   altNames: names,
-  year: z.int().min(-9999).max(9999).nullish(),
+  year: numeric(z.int().min(-9999).max(9999)),
   creators: names,
   genres: names,
   posterUrl: z.string().max(2000).nullish(),
@@ -25,12 +30,12 @@ const lineSchema = z.object({
   externalIds: z.record(name, z.union([name, z.number()]).nullish()).nullish(),
   runtimeMinutes: length,
   pages: length,
-  popularity: z.number().min(0).nullish(),
-  averageRating: z.number().min(0).max(10).nullish(),
+  popularity: numeric(z.number().min(0)),
+  averageRating: numeric(z.number().min(0).max(10)),
 });
 
 /** A line of a JSON Lines catalogue, which is also what each dump's reader makes. */
-export type TitleLine = z.input<typeof lineSchema>;
+export type TitleLine = z.output<typeof lineSchema>;
 
 const distinct = (list: string[] | null | undefined): string[] => [
   ...new Set(list?.filter(Boolean)),

@@ -4,6 +4,10 @@ import { foldText, ratingOutOfTen, type MarkState, type MediaType } from '@twinp
 export const isBlank = (cell: string): boolean =>
   /^([-–—?]*|#?n\/?a|null|none|nan|unrated|unknown|\\N)$/i.test(cell);
 
+/** As an East Asian keyboard types them. NFKC on the whole cell would also take "½" apart. */
+export const withNarrowSigns = (cell: string): string =>
+  cell.replace(/[！-～]/g, sign => sign.normalize('NFKC'));
+
 export const isYes = (cell: string): boolean => /^(yes|y|true|1|x|[✓✔✅☑]\ufe0f?)$/iu.test(cell);
 export const isNo = (cell: string): boolean => /^(no|n|false|0|[✗✘❌☐])$/iu.test(cell);
 
@@ -88,9 +92,9 @@ export function readKind(cell: string): TitleKind | undefined {
 export const readNumericId = (cell: string): string | undefined =>
   /^\d+(?=([.,]0+)?$)/.exec(cell)?.[0];
 
-/** Goodreads wraps it as ="0440238145", and a spreadsheet drops its leading zeros. */
+/** Goodreads wraps it as ="0440238145", and a spreadsheet writes it as any other number. */
 export function readIsbn(cell: string): string | undefined {
-  const digits = cell.replace(/[="'\s-]/g, '');
+  const digits = cell.replace(/[.,]0{1,2}$|[="'\s,.-]/g, '');
   return /^(\d{13}|\d{7,9}[\dx])$/i.test(digits) ? digits.padStart(10, '0') : undefined;
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { RATINGS_HEADER, zipOf } from '../testing';
-import { guardCell, readRating, unguardCell } from './cells';
+import { guardCell, readIsbn, readRating, unguardCell } from './cells';
 import { DateReader } from './dates';
 import { readFile } from './read-file';
 
@@ -16,6 +16,8 @@ test.each([
   ['CR', PLAIN.replaceAll('\n', '\r')],
   ['UTF-16', iconv.encode(PLAIN, 'utf16')],
   ['Windows-1252', iconv.encode(PLAIN, 'win1252')],
+  ['a code fence', `\`\`\`csv\n${PLAIN}\`\`\`\n`],
+  ['wide digits', PLAIN.replace('2001,,4.5', '２００１,,４．５')],
   ['title rows', `Films\n\nsep=,\n${PLAIN},,,,\n`],
   [
     'tabs',
@@ -186,4 +188,14 @@ test('a guarded cell starts no formula, and reads back', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test.each(['9788490698000.0', '9,788,490,698,000', '9.788.490.698.000'])(
+  'reads the ISBN %s',
+  cell => expect(readIsbn(cell)).toBe('9788490698000'),
+);
+
+test("a spreadsheet's total is no title", () => {
+  const { drafts } = read('Title,Year,Rating\nTotal,1985,4\nTotal,,4');
+  expect(drafts.map(draft => draft.verdict?.status)).toEqual([undefined, 'ignored']);
 });

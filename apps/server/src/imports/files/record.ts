@@ -18,6 +18,9 @@ const SET_ASIDE = {
   other: 'This is not a film, a show or a book.',
 };
 
+const isSum = ({ names, year, creators, ids }: MatchQuery): boolean =>
+  /^(grand )?totals?:?$/i.test(names[0]!) && !year && !creators && !ids;
+
 export interface ReadRecord {
   draft: Draft;
   group?: StateGroup;
@@ -64,6 +67,8 @@ export class RecordReader {
       draft.exported = { titleId: this.cell('titleId'), isOwn: cells.isYes(this.cell('isOwn')) };
     } else if (!query.names[0] && !query.ids) {
       draft.verdict = { status: 'ignored', reason: 'This line has no title.' };
+    } else if (isSum(query)) {
+      draft.verdict = { status: 'ignored', reason: 'This line is a total, not a title.' };
     }
     draft.link = /boxd\.it\/(\w+)/.exec(this.cell('link'))?.[1];
     return { draft, group, listName: this.cell('list'), place: Number(this.cell('place')) };
@@ -73,7 +78,8 @@ export class RecordReader {
     const cell = this.record[this.layout.columns[field] ?? -1];
     if (!cell) return '';
     const text = tidyText(this.layout.format === OWN_FORMAT ? cells.unguardCell(cell) : cell);
-    return field !== 'name' && field !== 'list' && cells.isBlank(text) ? '' : text;
+    if (field === 'name' || field === 'list') return text;
+    return cells.isBlank(text) ? '' : field === 'creator' ? text : cells.withNarrowSigns(text);
   }
 
   private quote(): string {

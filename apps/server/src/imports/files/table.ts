@@ -4,6 +4,8 @@ import { UnreadableUpload } from './refusal';
 const LINES_SEARCHED_FOR_HEADER = 30;
 const LONGEST_HEADER = 10_000;
 const MOST_BROKEN_QUOTES = 200;
+/** Closes a table that was copied from a chat. */
+const CODE_FENCE = '```';
 
 export interface TableRecord {
   /** 1-based, where the record starts. */
@@ -65,7 +67,7 @@ function forEachRecord(
           rest = text.slice(end);
           return parser.abort();
         }
-        if (cells.some(cell => cell.trim())) {
+        if (cells.some(cell => cell.trim() && cell !== CODE_FENCE)) {
           const isPadded = cells.some(cell => cell.startsWith(' "'));
           const read = isPadded ? readPadded(text.slice(start, meta.cursor), delimiter) : null;
           visit({ line, cells: read ?? cells, hasBrokenQuote: false });
