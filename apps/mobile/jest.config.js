@@ -20,8 +20,6 @@ const project = platform => ({
 });
 
 module.exports = {
-  // A timer outlives the tests, and with one worker Jest would wait on it for ever.
-  forceExit: true,
   projects: ['ios', 'android'].map(project),
   testTimeout: 60_000,
 };

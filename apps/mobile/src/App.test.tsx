@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
+import { syncLibrary } from '@/store/library';
 import { useLinkStore } from '@/store/links';
 import { currentSession, endSession, startSession, useSessionStore } from '@/store/session';
 import { fakeServer } from '@/testing/fakeServer';
@@ -32,6 +33,20 @@ test('opens on the Hub with no network, and checks the connection against its ow
       useNativeReachability: false,
     }),
   );
+});
+
+test('once unmounted, it stops trying to reach the server', async () => {
+  const seen = fakeServer();
+  await startSession({ sessionToken: 'kept', user: aUser() });
+  render(<App />);
+  await screen.findByText('Popular films');
+  const pulls = () => seen.filter(({ route }) => route === 'GET /library/changes').length;
+  const before = pulls();
+  expect(before).toBeGreaterThan(0);
+
+  screen.unmount();
+  await syncLibrary();
+  expect(pulls()).toBe(before);
 });
 
 test('a keychain entry that outlived a reinstall signs nobody in', async () => {

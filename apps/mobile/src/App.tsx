@@ -18,10 +18,11 @@ export function App(): ReactElement {
   useEffect(() => {
     watchConnectivity();
     connectQueryClient();
-    watchLibrary(refreshLibraryQueries);
+    const stopWatching = watchLibrary(refreshLibraryQueries);
     void Promise.all([restoreSession(), receiveLinks(), loadIconFont()]).then(() =>
       setIsReady(true),
     );
+    return stopWatching;
   }, []);
   return (
     <View style={tw`flex-1 items-center bg-screen`}>
