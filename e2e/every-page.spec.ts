@@ -1,12 +1,9 @@
 import { useEverything } from '../apps/server/src/testing/tour';
-import { checkScreen, expect, test } from './support';
+import { checkScreen, expect, SMALL_PHONE, test } from './support';
 import { signIn } from './support/fixtures';
 import { pagePaths, settled } from './support/pages';
 
-for (const viewport of [
-  { width: 360, height: 640 },
-  { width: 430, height: 932 },
-]) {
+for (const viewport of [SMALL_PHONE, { width: 430, height: 932 }]) {
   test(`every page fits and passes axe at ${viewport.width} points wide`, async ({
     page,
     newUser,

@@ -65,6 +65,7 @@ test('two browsers go from an invite, through sign-up, to the profile and unfrie
 }) => {
   await page.goto('/app/social');
   await expect(page.getByText('Find your taste twin')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeHidden();
   await checkScreen(page, 'social-empty');
   await button(page, 'Add a friend').click();
   await button(page, 'Make an invite link').click();

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { listsApi, MAX_IMPORT_BYTES } from '@twinpicks/core';
 import { strToU8, zipSync } from 'fflate';
-import { button, checkScreen, expect, findTitle, test } from './support';
+import { button, checkScreen, expect, findTitle, SMALL_PHONE, test } from './support';
 
 const RATINGS = 'Date,Name,Year,Letterboxd URI,Rating';
 const chip = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -144,6 +144,7 @@ test('a ZIP brings its marks and a list, and undo takes them back but keeps a la
 }) => {
   const [heat, jaws] = [await findTitle(user, 'Heat'), await findTitle(user, 'Jaws')];
   await user.mark(jaws.id, { state: 'watchlist' });
+  await page.setViewportSize(SMALL_PHONE);
   const files = {
     'watched.csv': 'Date,Name,Year,Letterboxd URI\n2024-01-02,Heat,1995,\n2024-01-02,Jaws,1975,\n',
     'ratings.csv': `${RATINGS}\n2024-01-02,Heat,1995,,5\n`,
@@ -157,10 +158,12 @@ test('a ZIP brings its marks and a list, and undo takes them back but keeps a la
     'letterboxd.zip',
     zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)]))),
   );
-  await expect(page.getByText('5 records: 3 matched, 2 repeats')).toBeVisible();
+  await expect(page.getByText('5 records, with 2 repeats merged')).toBeVisible();
+  await expect(chip(page, '3 matched')).toBeVisible();
+  await expect(row(page, /^Heat/)).toBeInViewport({ ratio: 1 });
   await expect(row(page, /^Jaws/)).toContainText('Watchlist → Watched');
   await checkScreen(page, 'import-zip');
-  await row(page, /^Lists/).click();
+  await row(page, /lists? to make$/).click();
   await button(page, 'Choose all').click();
   await expect(page.getByRole('checkbox', { name: /Long nights/ })).toBeChecked();
   await button(page, 'Close').click();
@@ -228,8 +231,9 @@ test('a review of 10,000 rows draws only those in view, however far it is scroll
     { length: 10_000 },
     (_, index) => `2024-01-02,Qzx Home Video ${index},2011,,3`,
   );
+  await page.setViewportSize(SMALL_PHONE);
   await upload(page, 'ratings.csv', [RATINGS, ...lines].join('\n'));
-  await expect(chip(page, '10,000 unmatched')).toBeVisible({ timeout: 90_000 });
+  await expect(chip(page, '10,000 unmatched')).toBeInViewport({ ratio: 1, timeout: 90_000 });
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

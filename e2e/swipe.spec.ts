@@ -7,6 +7,7 @@ import {
   expect,
   findTitle,
   signUpInBrowser,
+  SMALL_PHONE,
   test,
   type ProcessUser,
 } from './support';
@@ -96,10 +97,18 @@ test('undo brings back several cards in order, with their marks and ratings gone
   page,
   user,
 }) => {
-  await page.setViewportSize({ width: 360, height: 640 });
+  await page.setViewportSize(SMALL_PHONE);
   await page.goto('/app/swipe');
   const first = await drag(page, RIGHT);
-  await button(page, 'Rate 8 out of 10').click();
+  const [report, stars] = [
+    page.getByRole('status').getByText(first),
+    button(page, 'Rate 8 out of 10'),
+  ];
+  const { y, height } = (await report.boundingBox())!;
+  expect(y + height, 'the name has a line of its own').toBeLessThanOrEqual(
+    (await stars.boundingBox())!.y,
+  );
+  await stars.click();
   await button(page, 'Raise the rating').click();
   await expect(page.getByText('9/10')).toBeVisible();
   await checkScreen(page, 'swipe-small-phone');

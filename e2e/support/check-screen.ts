@@ -2,6 +2,8 @@ import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
+export const SMALL_PHONE = { width: 360, height: 640 };
+
 /** Longer than the slowest transition, so that nothing is caught half drawn. */
 const SETTLE_MS = 600;
 

@@ -5,7 +5,7 @@ import { loadIconFont } from '@/components';
 import { CrashGuard } from '@/components/feedback/CrashGuard';
 import { MAX_APP_WIDTH } from '@/constants';
 import { Providers } from '@/Providers';
-import { Router } from '@/router';
+import { NavigationRoot } from '@/router';
 import { watchConnectivity } from '@/services/connectivity';
 import { watchLibrary } from '@/store/library';
 import { receiveLinks } from '@/store/links';
@@ -29,7 +29,7 @@ export function App(): ReactElement {
       <StatusBar style="light" />
       <View style={[tw`w-full flex-1 overflow-hidden`, { maxWidth: MAX_APP_WIDTH }]}>
         <Providers>
-          <CrashGuard>{isReady && <Router />}</CrashGuard>
+          <CrashGuard>{isReady && <NavigationRoot />}</CrashGuard>
         </Providers>
       </View>
     </View>

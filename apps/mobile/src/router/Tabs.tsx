@@ -3,7 +3,7 @@ import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/components';
+import { AppIcon } from '@/components';
 import { PALETTE, TAB_BAR_HEIGHT, TYPE } from '@/constants';
 import { useRequestCount } from '@/hooks/useFriends';
 import { useUnreadShares } from '@/hooks/useShares';
@@ -27,13 +27,13 @@ export type TabParams = Record<Exclude<(typeof TABS)[number]['name'], 'Search'>,
   Search: SearchParams;
 };
 
-const Tab = createBottomTabNavigator<TabParams>();
+const TabNavigation = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const socialCount = useRequestCount() + useUnreadShares();
   return (
-    <Tab.Navigator
+    <TabNavigation.Navigator
       backBehavior="history"
       screenOptions={{
         headerShown: false,
@@ -58,7 +58,7 @@ export function Tabs(): ReactElement {
       {TABS.map(({ name, page, icon }) => {
         const count = name === 'Social' ? socialCount : 0;
         return (
-          <Tab.Screen
+          <TabNavigation.Screen
             key={name}
             name={name}
             component={page}
@@ -66,7 +66,7 @@ export function Tabs(): ReactElement {
               tabBarBadge: count || undefined,
               tabBarAccessibilityLabel: count ? countOf(count, `${name} update`) : name,
               tabBarIcon: ({ focused }) => (
-                <Icon
+                <AppIcon
                   name={focused ? icon : `${icon}-outline`}
                   tone={focused ? 'accent' : 'soft'}
                 />
@@ -75,7 +75,7 @@ export function Tabs(): ReactElement {
           />
         );
       })}
-    </Tab.Navigator>
+    </TabNavigation.Navigator>
   );
 }
 

@@ -13,7 +13,7 @@ import { stateOfPath } from './linking';
 import { Navigator } from './Navigator';
 
 /** Sign-in and onboarding stand before the navigator, so no history entry can lead past them. */
-export function Router(): ReactElement {
+export function NavigationRoot(): ReactElement {
   const userId = useSessionStore(state => state.session?.user.id);
   const signInToken = useLinkStore(state => state.signInToken);
   if (signInToken) return <SignInLinkPage key={signInToken} token={signInToken} />;

@@ -38,14 +38,13 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise(resolve => useOverlayStore.setState({ question: { ...question, resolve } }));
 }
 
-/** Asks before typed text is thrown away. */
-export async function mayDiscard(text: string): Promise<boolean> {
-  const question = {
-    title: 'Discard what you wrote?',
+/** Asks before what was typed or chosen is thrown away. `what` ends "Discard …?" */
+export function confirmDiscard(what: string): Promise<boolean> {
+  return confirm({
+    title: `Discard ${what}?`,
     confirmLabel: 'Discard',
-    cancelLabel: 'Keep writing',
-  };
-  return !text.trim() || confirm(question);
+    cancelLabel: 'Keep editing',
+  });
 }
 
 export function answerQuestion(isConfirmed: boolean): void {

@@ -12,8 +12,6 @@ export interface Session {
 }
 
 interface SessionState {
-  /** False until storage has been read at start. */
-  isRestored: boolean;
   session: Session | null;
   needsOnboarding: boolean;
   /** The server ended the last session, which Sign-in explains. */
@@ -23,7 +21,6 @@ interface SessionState {
 const secretSchema = z.object({ token: z.string(), userId: z.string() });
 
 export const useSessionStore = create<SessionState>(() => ({
-  isRestored: false,
   session: null,
   needsOnboarding: false,
   hasExpired: false,
@@ -49,14 +46,13 @@ async function readSession(): Promise<Session | null> {
 export async function restoreSession(): Promise<void> {
   const session = await readSession();
   const needsOnboarding = session !== null && lacksProfile(session.user);
-  useSessionStore.setState({ isRestored: true, session, needsOnboarding });
+  useSessionStore.setState({ session, needsOnboarding });
 }
 
 export async function startSession({ sessionToken: token, user }: SignedIn): Promise<void> {
   await AsyncStorage.setItem(userKey(user.id), JSON.stringify(user));
   await sessionVault.write(JSON.stringify({ token, userId: user.id }));
   useSessionStore.setState({
-    isRestored: true,
     session: { token, user },
     needsOnboarding: !user.hasMarks || lacksProfile(user),
     hasExpired: false,

@@ -3,14 +3,13 @@ import { View } from 'react-native';
 import { tw } from '@/styles';
 import { formatRating } from '@/utils/wording';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { AppIcon } from './AppIcon';
 
-/** A rating out of 10, gold on black. `prefix` says whose, as in "You". */
-export function RatingBadge({ rating, prefix }: { rating: number; prefix?: string }): ReactElement {
+/** A rating out of 10, gold on black. */
+export function RatingBadge({ rating }: { rating: number }): ReactElement {
   return (
     <View style={tw`flex-row items-center gap-xs rounded-badge bg-scrim px-1.5 py-0.5`}>
-      {prefix ? <AppText variant="caption">{prefix}</AppText> : null}
-      <Icon name="star" size={11} tone="gold" />
+      <AppIcon name="star" size={11} tone="gold" />
       <AppText variant="caption" tone="gold" isBold>
         {formatRating(rating)}
       </AppText>

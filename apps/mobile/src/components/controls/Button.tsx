@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 import { PALETTE } from '@/constants';
 import { tw } from '@/styles';
 import { AppText } from '../basics/AppText';
-import { Icon, type IconName } from '../basics/Icon';
+import { AppIcon, type IconName } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
 
 const KINDS = {
@@ -46,11 +46,20 @@ export function Button(props: ButtonProps): ReactElement {
       {isBusy ? (
         <ActivityIndicator aria-hidden size="small" color={PALETTE[tone]} />
       ) : (
-        icon && <Icon name={icon} size={isSmall ? 18 : 20} tone={tone} />
+        icon && <AppIcon name={icon} size={isSmall ? 18 : 20} tone={tone} />
       )}
       <AppText variant={isSmall ? 'small' : 'body'} tone={tone} isBold isCentred style={tw`shrink`}>
         {label}
       </AppText>
     </Tappable>
+  );
+}
+
+/** Buttons side by side, of equal width. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={tw`flex-row gap-sm`}>
+      {Children.map(children, button => button && <View style={tw`flex-1`}>{button}</View>)}
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { tw } from '@/styles';
 import { AppText } from '../basics/AppText';
-import { Icon, type IconName } from '../basics/Icon';
+import { AppIcon, type IconName } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
 
 interface ChipProps {
@@ -34,7 +34,7 @@ export function Chip(props: ChipProps): ReactElement {
           isSelected ? 'bg-accent' : 'bg-control',
         )}
       >
-        {icon && <Icon name={icon} size={16} />}
+        {icon && <AppIcon name={icon} size={16} />}
         <AppText variant="small" isBold numberOfLines={1} style={tw`shrink`}>
           {label}
         </AppText>

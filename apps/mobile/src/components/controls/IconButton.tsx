@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/constants';
 import { tw } from '@/styles';
 import { CountBadge } from '../basics/badges';
-import { Icon, type IconName } from '../basics/Icon';
+import { AppIcon, type IconName } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
 
 interface Props {
@@ -29,7 +29,7 @@ export function IconButton(props: Props): ReactElement {
         isFilled && 'bg-control',
       )}
     >
-      <Icon name={icon} tone={tone} size={isFilled ? 22 : 24} />
+      <AppIcon name={icon} tone={tone} size={isFilled ? 22 : 24} />
       <View style={tw`absolute right-0 top-0`}>
         <CountBadge count={count} />
       </View>

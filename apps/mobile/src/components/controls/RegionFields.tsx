@@ -1,11 +1,9 @@
 import { REGIONS, STREAMING_SERVICES, type Region } from '@twinpicks/core';
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { tw } from '@/styles';
 import { REGION_NAMES } from '@/utils/wording';
-import { AppText } from '../basics/AppText';
-import { Chip, ChipRow } from './Chip';
+import { Chip } from './Chip';
+import { ChipField, LabelledField } from './fields';
 import { SegmentedControl } from './SegmentedControl';
 
 export interface RegionChoice {
@@ -31,33 +29,25 @@ interface Props {
 export function RegionFields({ value, onChange }: Props): ReactElement {
   return (
     <>
-      <View style={tw`gap-sm`}>
-        <AppText variant="small" isBold>
-          Region
-        </AppText>
+      <LabelledField label="Region">
         <SegmentedControl
           label="Region"
           options={OPTIONS}
           value={value.region}
           onChange={region => onChange({ ...value, region })}
         />
-      </View>
-      <View style={tw`gap-xs pt-sm`}>
-        <AppText variant="small" isBold>
-          Your streaming services
-        </AppText>
-        <ChipRow wraps label="Your streaming services">
-          {STREAMING_SERVICES[value.region].map(service => (
-            <Chip
-              key={service}
-              label={service}
-              isMultiple
-              isSelected={value.services.includes(service)}
-              onPress={() => onChange({ ...value, services: xor(value.services, [service]) })}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      </LabelledField>
+      <ChipField label="Your streaming services">
+        {STREAMING_SERVICES[value.region].map(service => (
+          <Chip
+            key={service}
+            label={service}
+            isMultiple
+            isSelected={value.services.includes(service)}
+            onPress={() => onChange({ ...value, services: xor(value.services, [service]) })}
+          />
+        ))}
+      </ChipField>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { tw } from '@/styles';
-import { Icon } from '../basics/Icon';
+import { AppIcon } from '../basics/AppIcon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 
@@ -17,7 +17,7 @@ export const searchPillStyle = tw`min-h-touch flex-row items-center gap-sm round
 export function SearchField({ label, ...input }: Props): ReactElement {
   return (
     <View style={searchPillStyle}>
-      <Icon name="search" size={18} tone="soft" />
+      <AppIcon name="search" size={18} tone="soft" />
       <Input
         role="searchbox"
         aria-label={label}

@@ -1,4 +1,4 @@
-import { MEDIA_TYPES } from '@twinpicks/core';
+import { MEDIA_TYPES, type MediaType } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { setMediaType, useMediaType } from '@/store/mediaType';
@@ -39,20 +39,16 @@ export function SegmentedControl<Value extends string>(props: Props<Value>): Rea
   );
 }
 
-export const MEDIA_TYPE_OPTIONS = MEDIA_TYPES.map(value => ({
+const MEDIA_TYPE_OPTIONS = MEDIA_TYPES.map(value => ({
   value,
   label: MEDIA_WORDS[value].hub,
 }));
 
+export function MediaTypeChoice(props: Pick<Props<MediaType>, 'value' | 'onChange'>): ReactElement {
+  return <SegmentedControl label="Media type" options={MEDIA_TYPE_OPTIONS} {...props} />;
+}
+
 /** Films, TV or Books, for the whole app. */
 export function MediaTypeControl(): ReactElement {
-  const value = useMediaType();
-  return (
-    <SegmentedControl
-      label="Media type"
-      options={MEDIA_TYPE_OPTIONS}
-      value={value}
-      onChange={setMediaType}
-    />
-  );
+  return <MediaTypeChoice value={useMediaType()} onChange={setMediaType} />;
 }

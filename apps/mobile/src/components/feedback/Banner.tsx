@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFailure } from '@/hooks/useFailure';
 import { tw } from '@/styles';
 import { AppText } from '../basics/AppText';
-import { Icon, type IconName } from '../basics/Icon';
+import { AppIcon, type IconName } from '../basics/AppIcon';
 import { Button, type ButtonProps } from '../controls/Button';
 
 interface BannerProps {
@@ -24,7 +24,7 @@ export function Banner({ message, icon, isError, action, style }: BannerProps): 
         style,
       ]}
     >
-      <Icon
+      <AppIcon
         name={icon ?? (isError ? 'alert-circle' : 'information-circle-outline')}
         size={20}
         tone={isError ? 'alert' : 'soft'}

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { useFailure } from '@/hooks/useFailure';
 import { tw } from '@/styles';
 import { AppText } from '../basics/AppText';
-import { Icon, type IconName } from '../basics/Icon';
+import { AppIcon, type IconName } from '../basics/AppIcon';
 import { Button, type ButtonProps } from '../controls/Button';
 
 interface EmptyProps {
-  icon: IconName;
+  /** Left out where the state shares its screen, so that its action stays in view. */
+  icon?: IconName;
   title: string;
   /** What to do next. */
   message?: string;
@@ -17,10 +18,14 @@ interface EmptyProps {
 
 export function EmptyState({ icon, title, message, action, children }: EmptyProps): ReactElement {
   return (
-    <View style={tw`grow items-center justify-center gap-sm px-xl py-xl`}>
-      <View style={tw`mb-sm h-18 w-18 items-center justify-center rounded-full bg-card`}>
-        <Icon name={icon} size={32} tone="soft" />
-      </View>
+    <View
+      style={tw.style('grow items-center justify-center gap-sm px-xl', icon ? 'py-xl' : 'py-sm')}
+    >
+      {icon && (
+        <View style={tw`mb-sm h-18 w-18 items-center justify-center rounded-full bg-card`}>
+          <AppIcon name={icon} size={32} tone="soft" />
+        </View>
+      )}
       <AppText role="heading" variant="section" isCentred>
         {title}
       </AppText>

@@ -3,7 +3,7 @@ import { Platform, Switch, View } from 'react-native';
 import { PALETTE } from '@/constants';
 import { tw } from '@/styles';
 import { AppText } from '../basics/AppText';
-import { Icon, type IconName } from '../basics/Icon';
+import { AppIcon, type IconName } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
 
 export interface ListRowProps {
@@ -36,7 +36,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
   const body = (
     <>
-      {props.leading ?? (icon && <Icon name={icon} size={22} tone={tone} />)}
+      {props.leading ?? (icon && <AppIcon name={icon} size={22} tone={tone} />)}
       <View style={tw`flex-1 gap-0.5`}>
         <AppText tone={tone} isBold numberOfLines={2}>
           {title}
@@ -49,12 +49,12 @@ export function ListRow(props: ListRowProps): ReactElement {
         {props.children}
       </View>
       {isChoice && (
-        <Icon
+        <AppIcon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
           tone={isSelected ? 'alert' : 'faint'}
         />
       )}
-      {props.hasChevron && <Icon name="chevron-forward" size={18} tone="soft" />}
+      {props.hasChevron && <AppIcon name="chevron-forward" size={18} tone="soft" />}
     </>
   );
   return (

@@ -6,7 +6,7 @@ import { useBottomClearance } from '@/hooks/useLayout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { tw } from '@/styles';
 import { RetryBanner } from '../feedback/Banner';
-import { RowSkeletons } from '../feedback/Skeleton';
+import { RowSkeletons } from '../feedback/skeletons';
 import { ErrorState } from '../feedback/states';
 
 /** What `usePagedQuery` returns; a list held on the phone needs only `items`. */
@@ -27,6 +27,8 @@ export interface RowListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement | null;
   /** Scrolls with the items. */
   header?: ReactElement;
+  /** The header fills most of a small phone, so a failure takes a banner and not a page. */
+  hasTallHeader?: boolean;
   footer?: ReactElement;
   /** Shown once loaded with no items: an `EmptyState`. */
   empty?: ReactElement;
@@ -41,7 +43,9 @@ export function RowList<Item>(props: RowListProps<Item>): ReactElement {
   const paddingBottom = useBottomClearance() + SPACE.md;
   const pull = usePullToRefresh(refetch);
   const retry = (): unknown => refetch?.();
-  const settled = error ? <ErrorState error={error} onRetry={retry} /> : props.empty;
+  const failsInBanner = items.length > 0 || props.hasTallHeader;
+  const failure = failsInBanner ? null : <ErrorState error={error} onRetry={retry} />;
+  const settled = error ? failure : props.empty;
   return (
     <FlashList
       data={items}
@@ -50,9 +54,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactElement {
       ListHeaderComponent={
         <View>
           {props.header}
-          {items.length > 0 && (
-            <RetryBanner error={error} onRetry={retry} style={tw`mx-md mb-sm`} />
-          )}
+          {failsInBanner && <RetryBanner error={error} onRetry={retry} style={tw`mx-md mb-sm`} />}
         </View>
       }
       ListEmptyComponent={source.isLoading ? skeleton : settled}

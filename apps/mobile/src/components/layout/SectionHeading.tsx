@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { tw } from '@/styles';
 import { AppText } from '../basics/AppText';
-import { Icon } from '../basics/Icon';
+import { AppIcon } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
 
 interface Props {
@@ -35,7 +35,7 @@ export function SectionHeading({ title, detail, action, style }: Props): ReactEl
           <AppText variant="small" tone="soft" isBold>
             {action.label}
           </AppText>
-          <Icon name="chevron-forward" size={16} tone="soft" />
+          <AppIcon name="chevron-forward" size={16} tone="soft" />
         </Tappable>
       )}
     </View>

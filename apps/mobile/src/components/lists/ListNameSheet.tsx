@@ -1,9 +1,6 @@
 import { listNameSchema } from '@twinpicks/core';
 import { useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useCheckedText } from '@/hooks/useCheckedText';
-import { confirm } from '@/store/overlays';
-import { tw } from '@/styles';
 import { Button } from '../controls/Button';
 import { TextField } from '../controls/TextField';
 import { Sheet } from '../overlays/Sheet';
@@ -29,28 +26,23 @@ export function ListNameSheet(props: Props): ReactElement {
     if (await props.onSubmit(name)) onClose();
     else isSaving.current = false;
   };
-  const leave = async (): Promise<void> => {
-    const question = {
-      title: 'Discard this name?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    };
-    if (field.value.trim() === initialName || (await confirm(question))) onClose();
-  };
 
   return (
-    <Sheet isOpen onClose={() => void leave()} title={props.heading}>
-      <View style={tw`gap-md`}>
-        <TextField
-          {...field}
-          label="List name"
-          placeholder="Rainy Sundays"
-          autoFocus
-          returnKeyType="done"
-          onSubmitEditing={() => void submit()}
-        />
-        <Button kind="primary" label={props.submitLabel} onPress={() => void submit()} />
-      </View>
+    <Sheet
+      isOpen
+      unsaved={field.value.trim() !== initialName && 'this name'}
+      onClose={onClose}
+      title={props.heading}
+    >
+      <TextField
+        {...field}
+        label="List name"
+        placeholder="Rainy Sundays"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => void submit()}
+      />
+      <Button kind="primary" label={props.submitLabel} onPress={() => void submit()} />
     </Sheet>
   );
 }

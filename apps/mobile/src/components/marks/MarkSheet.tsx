@@ -8,7 +8,7 @@ import type { MarkFields } from '@/store/library';
 import { tw } from '@/styles';
 import { MEDIA_WORDS, stateOptions } from '@/utils/wording';
 import { AppText } from '../basics/AppText';
-import { Button } from '../controls/Button';
+import { Button, ButtonRow } from '../controls/Button';
 import { RatingPicker } from '../controls/RatingPicker';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { SwitchRow } from '../layout/ListRow';
@@ -56,22 +56,20 @@ export function MarkSheet({ title, onClose }: Props): ReactElement {
           onChange={next => edit({ isPrivate: next })}
         />
       </Panel>
-      <View style={tw`flex-row gap-sm`}>
+      <ButtonRow>
         <Button
           isSmall
           label="Clear rating"
           isDisabled={rating === null}
           onPress={() => edit({ rating: null })}
-          style={tw`flex-1`}
         />
         <Button
           isSmall
           label="Remove mark"
           isDisabled={state === null}
           onPress={() => void changeState(null)}
-          style={tw`flex-1`}
         />
-      </View>
+      </ButtonRow>
       <Button kind="primary" label="Done" onPress={onClose} />
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { useMarkActions } from '@/hooks/useMarkActions';
 import { toast } from '@/store/overlays';
 import { tw } from '@/styles';
 import { nameAndYear, stateLabel } from '@/utils/wording';
-import { Icon } from '../basics/Icon';
+import { AppIcon } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
 import { MarkSheet } from './MarkSheet';
 import { STATE_ICONS } from './stateIcons';
@@ -44,7 +44,7 @@ export function QuickAdd({ title }: { title: TitleSummary }): ReactElement {
             state ? 'bg-ink' : 'bg-scrim',
           )}
         >
-          <Icon
+          <AppIcon
             name={state ? STATE_ICONS[state] : 'add'}
             size={state ? 16 : 22}
             tone={state ? 'screen' : 'ink'}

@@ -1,5 +1,5 @@
 import type { MarkState } from '@twinpicks/core';
-import type { IconName } from '../basics/Icon';
+import type { IconName } from '../basics/AppIcon';
 
 export const STATE_ICONS: Record<MarkState, IconName> = {
   watched: 'checkmark-done',

@@ -6,10 +6,10 @@ import {
 } from '@twinpicks/core';
 import upperFirst from 'lodash/upperFirst';
 import { useState, type ReactElement } from 'react';
-import { mayDiscard } from '@/store/overlays';
 import { AppText } from '../basics/AppText';
 import { Button } from '../controls/Button';
-import { Chip, ChipRow } from '../controls/Chip';
+import { Chip } from '../controls/Chip';
+import { ChipField } from '../controls/fields';
 import { TextField } from '../controls/TextField';
 import { Sheet } from './Sheet';
 
@@ -24,15 +24,11 @@ export function ReportSheet({ title, isBusy, onSubmit, onClose }: Props): ReactE
   const [reason, setReason] = useState<ReportReason>();
   const [details, setDetails] = useState('');
   return (
-    <Sheet
-      isOpen
-      title={title}
-      onClose={() => void mayDiscard(details).then(may => may && onClose())}
-    >
+    <Sheet isOpen title={title} unsaved={details.trim() && 'your report'} onClose={onClose}>
       <AppText variant="small" tone="soft">
         It goes to whoever runs this server. The person is not told.
       </AppText>
-      <ChipRow wraps label="Reason">
+      <ChipField label="Choose a reason">
         {REPORT_REASONS.map(each => (
           <Chip
             key={each}
@@ -41,7 +37,7 @@ export function ReportSheet({ title, isBusy, onSubmit, onClose }: Props): ReactE
             onPress={() => setReason(each)}
           />
         ))}
-      </ChipRow>
+      </ChipField>
       <TextField
         label="Details (optional)"
         multiline

@@ -9,6 +9,7 @@ import { Modal, Platform, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_APP_WIDTH, MOTION_MS, SPACE } from '@/constants';
+import { confirmDiscard } from '@/store/overlays';
 import { tw } from '@/styles';
 import { AppText } from '../basics/AppText';
 import { IconButton } from '../controls/IconButton';
@@ -17,8 +18,10 @@ import { Overlays } from './Overlays';
 
 interface Props {
   isOpen: boolean;
-  /** The user asked to leave. If `isOpen` stays true, as after a question, the sheet comes back. */
+  /** The user asked to leave. If `isOpen` stays true, the sheet comes back. */
   onClose: () => void;
+  /** Names what leaving would lose, as in "your note". The user is then asked first. */
+  unsaved?: string | false;
   title: string;
   /** For rows, which bring their own side margins. */
   isFlush?: boolean;
@@ -40,13 +43,18 @@ export function Sheet(props: Props): ReactElement | null {
 }
 
 // A modal, not a portal: the content keeps its contexts, and focus and the back button stay inside.
-function OpenSheet({ onClose, title, isFlush, isTall, children }: Props): ReactElement {
+function OpenSheet(props: Props): ReactElement {
+  const { unsaved, title, isFlush, isTall, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const [dismissals, setDismissals] = useState(0);
   useEffect(() => {
     if (dismissals) sheet.current?.expand();
   }, [dismissals]);
+  const onClose = (): void => {
+    if (unsaved) void confirmDiscard(unsaved).then(isSure => isSure && props.onClose());
+    else props.onClose();
+  };
 
   return (
     <Modal

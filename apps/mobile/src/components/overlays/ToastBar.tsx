@@ -5,7 +5,7 @@ import { SPACE, TAB_BAR_HEIGHT } from '@/constants';
 import { dismissToast, type Notice } from '@/store/overlays';
 import { tw } from '@/styles';
 import { AppText } from '../basics/AppText';
-import { Icon } from '../basics/Icon';
+import { AppIcon } from '../basics/AppIcon';
 import { Button } from '../controls/Button';
 
 const SHOWN_MS = { plain: 3000, long: 6000 };
@@ -43,7 +43,7 @@ export function ToastBar({
       ]}
     >
       <View style={[tw`flex-1 flex-row items-center gap-sm py-sm`, styles.inert]}>
-        {isError && <Icon name="alert-circle" size={20} tone="alert" />}
+        {isError && <AppIcon name="alert-circle" size={20} tone="alert" />}
         <AppText variant="small" style={tw`flex-1`}>
           {message}
         </AppText>

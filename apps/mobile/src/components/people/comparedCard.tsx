@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { tw } from '@/styles';
 import { AppText } from '../basics/AppText';
-import { Icon } from '../basics/Icon';
+import { AppIcon } from '../basics/AppIcon';
 import { QuickAdd } from '../marks/QuickAdd';
 import type { CardContent } from '../titles/PosterCard';
 
@@ -19,7 +19,7 @@ function Rating({ whose, rating }: { whose: string; rating: number | null }): Re
         {whose}
       </AppText>
       <View style={tw`flex-row items-center gap-xs`}>
-        {rating !== null && <Icon name="star" size={12} tone="gold" />}
+        {rating !== null && <AppIcon name="star" size={12} tone="gold" />}
         <AppText variant="small" isBold tone={rating === null ? 'soft' : 'gold'}>
           {rating ?? '–'}
         </AppText>

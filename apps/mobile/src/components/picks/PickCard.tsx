@@ -25,21 +25,23 @@ export function PickCard({
   const openTitle = useOpenTitle();
   return (
     <Panel role="article" aria-label={title.name} style={tw`gap-3 p-3`}>
-      <Tappable onPress={() => openTitle(title)} style={tw`flex-row items-start gap-3`}>
-        <Poster title={title} width={88} />
-        <View style={tw`flex-1 gap-xs`}>
-          <AppText variant="caption" tone="alert" isBold>
-            {kicker}
-          </AppText>
-          <AppText isBold numberOfLines={2}>
-            {title.name}
-          </AppText>
-          <AppText variant="caption" tone="soft" numberOfLines={1}>
-            {yearAndCreator(title)}
-          </AppText>
-          <AppText variant="small">{reason}</AppText>
-          {title.mediaType !== 'book' && <OfferBadges offers={offers} />}
+      <Tappable onPress={() => openTitle(title)} style={tw`gap-3`}>
+        <View style={tw`flex-row items-center gap-3`}>
+          <Poster title={title} width={80} />
+          <View style={tw`flex-1 gap-xs`}>
+            <AppText variant="caption" tone="alert" isBold>
+              {kicker}
+            </AppText>
+            <AppText variant="section" numberOfLines={2}>
+              {title.name}
+            </AppText>
+            <AppText variant="caption" tone="soft" numberOfLines={1}>
+              {yearAndCreator(title)}
+            </AppText>
+            {title.mediaType !== 'book' && <OfferBadges offers={offers} />}
+          </View>
         </View>
+        <AppText variant="small">{reason}</AppText>
       </Tappable>
       {children}
     </Panel>

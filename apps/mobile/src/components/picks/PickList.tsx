@@ -7,8 +7,8 @@ import type { MarkReceipt } from '@/store/library';
 import { tw } from '@/styles';
 import { stateLabel } from '@/utils/wording';
 import { AppText } from '../basics/AppText';
-import { Button } from '../controls/Button';
-import { Skeleton, SkeletonGroup } from '../feedback/Skeleton';
+import { Button, ButtonRow } from '../controls/Button';
+import { SkeletonBlock, SkeletonGroup } from '../feedback/skeletons';
 import { PickCard } from './PickCard';
 
 function PickActions({ title }: { title: Title }): ReactElement {
@@ -40,14 +40,13 @@ function PickActions({ title }: { title: Title }): ReactElement {
     );
   }
   return (
-    <View style={tw`flex-row gap-sm`}>
+    <ButtonRow>
       <Button
         isSmall
         icon="add"
         label="Watchlist"
         accessibilityLabel={`Add ${title.name} to watchlist`}
         onPress={() => choose('watchlist')}
-        style={tw`flex-1`}
       />
       <Button
         isSmall
@@ -55,9 +54,8 @@ function PickActions({ title }: { title: Title }): ReactElement {
         label="Dismiss"
         accessibilityLabel={`Dismiss ${title.name}`}
         onPress={() => choose('skipped')}
-        style={tw`flex-1`}
       />
-    </View>
+    </ButtonRow>
   );
 }
 
@@ -77,7 +75,7 @@ export function PickSkeletons({ count = 3 }: { count?: number }): ReactElement {
   return (
     <SkeletonGroup style={tw`gap-3`}>
       {Array.from({ length: count }, (_, at) => (
-        <Skeleton key={at} style={tw`h-40 rounded-panel`} />
+        <SkeletonBlock key={at} style={tw`h-48 rounded-panel`} />
       ))}
     </SkeletonGroup>
   );

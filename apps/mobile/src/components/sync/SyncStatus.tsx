@@ -7,7 +7,7 @@ import { toast } from '@/store/overlays';
 import { tw } from '@/styles';
 import { countOf } from '@/utils/wording';
 import { AppText } from '../basics/AppText';
-import { Icon, type IconName } from '../basics/Icon';
+import { AppIcon, type IconName } from '../basics/AppIcon';
 import { Tappable } from '../basics/Tappable';
 import { Banner } from '../feedback/Banner';
 import { SyncSheet } from './SyncSheet';
@@ -70,7 +70,7 @@ export function SyncButton(): ReactElement | null {
       style={tw`h-touch justify-center px-xs`}
     >
       <View style={tw`flex-row items-center gap-1.5 rounded-full bg-control px-3 py-1.5`}>
-        <Icon name={summary.icon} size={16} tone={summary.isError ? 'alert' : 'soft'} />
+        <AppIcon name={summary.icon} size={16} tone={summary.isError ? 'alert' : 'soft'} />
         <AppText variant="small" isBold maxFontSizeMultiplier={1.3}>
           {summary.count}
         </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { POSTER_RATIO, SPACE } from '@/constants';
 import { tw } from '@/styles';
-import { Skeleton, SkeletonGroup } from '../feedback/Skeleton';
+import { SkeletonBlock, SkeletonGroup } from '../feedback/skeletons';
 
 const CAPTION_HEIGHT = 54;
 
@@ -18,7 +18,7 @@ export function CardSkeletons({ width, gap, wraps }: Props): ReactElement {
       style={[tw`flex-row overflow-hidden`, wraps && tw`flex-wrap`, { gap, paddingLeft: SPACE.md }]}
     >
       {[0, 1, 2, 3].map(index => (
-        <Skeleton key={index} style={size} />
+        <SkeletonBlock key={index} style={size} />
       ))}
     </SkeletonGroup>
   );

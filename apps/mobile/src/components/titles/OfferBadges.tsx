@@ -10,7 +10,7 @@ import {
   SAMPLE_OFFERS,
 } from '@/utils/offerWording';
 import { AppText } from '../basics/AppText';
-import { Icon } from '../basics/Icon';
+import { AppIcon } from '../basics/AppIcon';
 
 const MOST_BADGES = 3;
 
@@ -19,7 +19,7 @@ function Badge({ text, isMine }: { text: string; isMine?: boolean }): ReactEleme
     <View
       style={tw`max-w-full flex-row items-center gap-xs rounded-badge bg-control px-1.5 py-0.5`}
     >
-      {isMine && <Icon name="checkmark" size={12} tone="good" />}
+      {isMine && <AppIcon name="checkmark" size={12} tone="good" />}
       <AppText variant="caption" isBold numberOfLines={1} style={tw`shrink`}>
         {text}
       </AppText>

@@ -8,7 +8,7 @@ import { PosterCard, type CardContent } from './PosterCard';
 
 interface Props<Item> extends Pick<
   RowListProps<Item>,
-  'source' | 'header' | 'footer' | 'empty' | 'listProps'
+  'source' | 'header' | 'hasTallHeader' | 'footer' | 'empty' | 'listProps'
 > {
   cardOf: (item: Item, index: number) => CardContent;
 }

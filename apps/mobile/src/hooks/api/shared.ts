@@ -22,7 +22,7 @@ export interface QueryOptions {
 }
 
 /** The server has withdrawn it, so no earlier copy may be shown. */
-export const isWithdrawn = (error: unknown): boolean => hasStatus(error, 403, 404, 410);
+const isWithdrawn = (error: unknown): boolean => hasStatus(error, 403, 404, 410);
 
 interface Scope<Data> {
   queryKey: QueryKey;

@@ -11,8 +11,6 @@ type PagedEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
 /** Fits the `source` of `RowList` and `PosterGrid`. */
 export interface Paged<Reply extends Page<unknown>> {
   items: Reply['items'];
-  /** For what a reply holds beside its items. */
-  firstPage: Reply | undefined;
   error: Error | null;
   isLoading: boolean;
   isFetching: boolean;
@@ -59,7 +57,6 @@ export function usePagedQuery<E extends PagedEndpoint>(
   const failedOnMore = query.isFetchNextPageError && pages !== undefined;
   return {
     items,
-    firstPage,
     error: failedOnMore ? null : query.error,
     isLoading: enabled && !firstPage && (query.isPending || stored === undefined),
     isFetching: query.isFetching,

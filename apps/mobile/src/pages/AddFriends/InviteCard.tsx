@@ -2,7 +2,15 @@ import { invitesApi } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { AppText, Button, Panel, RetryBanner, Skeleton, SkeletonGroup } from '@/components';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Panel,
+  RetryBanner,
+  SkeletonBlock,
+  SkeletonGroup,
+} from '@/components';
 import { useApiMutation, useApiQuery } from '@/hooks/api';
 import { useUser } from '@/hooks/useUser';
 import { copyText, shareLink } from '@/services/shareLink';
@@ -44,7 +52,7 @@ export function InviteCard(): ReactElement {
   if (mine.isLoading) {
     return (
       <SkeletonGroup>
-        <Skeleton style={tw`h-44`} />
+        <SkeletonBlock style={tw`h-44`} />
       </SkeletonGroup>
     );
   }
@@ -71,23 +79,21 @@ export function InviteCard(): ReactElement {
           <AppText selectable variant="caption" tone="soft" isCentred>
             {invite.url}
           </AppText>
-          <View style={tw`flex-row gap-sm`}>
+          <ButtonRow>
             <Button
               isSmall
               kind="primary"
               icon="share-outline"
               label="Share"
               onPress={() => void share(invite.url)}
-              style={tw`flex-1`}
             />
             <Button
               isSmall
               icon="copy-outline"
               label="Copy link"
               onPress={() => void copy(invite.url)}
-              style={tw`flex-1`}
             />
-          </View>
+          </ButtonRow>
           <View style={tw`flex-row items-center gap-sm`}>
             <AppText variant="small" tone="soft" style={tw`flex-1`}>
               Works until {formatDate(invite.expiresAt)}

@@ -50,6 +50,7 @@ export function CirclePage(): ReactElement {
       <RowList
         source={{ ...members, refetch: reload }}
         keyOf={member => member.username}
+        hasTallHeader
         header={<CircleHeader circle={circle} />}
         skeleton={<RowSkeletons count={3} isRound />}
         empty={

@@ -1,7 +1,7 @@
 import { DEEP_STEPS, type DeepAnswer, type DeepStep } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { AppText, Banner, Icon, Panel } from '@/components';
+import { AppText, Banner, AppIcon, Panel } from '@/components';
 import { PickList } from '@/components/picks/PickList';
 import { PALETTE } from '@/constants';
 import { tw } from '@/styles';
@@ -21,7 +21,7 @@ function Steps({ step, status }: DeepAnswer): ReactElement {
           {at === current ? (
             <ActivityIndicator aria-label="Under way" size="small" color={PALETTE.ink} />
           ) : (
-            <Icon
+            <AppIcon
               name={at < current ? 'checkmark-circle' : 'ellipse-outline'}
               size={14}
               tone={at < current ? 'good' : 'soft'}

@@ -10,7 +10,7 @@ import {
   PosterRail,
   RetryBanner,
   Screen,
-  Skeleton,
+  SkeletonBlock,
   SkeletonGroup,
 } from '@/components';
 import { useApiQuery } from '@/hooks/api';
@@ -29,9 +29,9 @@ import { ScoreParts } from './ScoreParts';
 function ProfileSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={tw`items-center gap-md pt-sm`}>
-      <Skeleton style={[tw`rounded-full`, { width: GAUGE_SIZE, height: GAUGE_SIZE }]} />
-      <Skeleton style={tw`h-8 w-1/2`} />
-      <Skeleton style={tw`h-44 w-full`} />
+      <SkeletonBlock style={[tw`rounded-full`, { width: GAUGE_SIZE, height: GAUGE_SIZE }]} />
+      <SkeletonBlock style={tw`h-8 w-1/2`} />
+      <SkeletonBlock style={tw`h-44 w-full`} />
     </SkeletonGroup>
   );
 }

@@ -93,7 +93,7 @@ export function GroupPickPage(): ReactElement {
             message="Add a friend, and you can pick something together."
             action={{
               label: 'Find friends',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Social' }),
+              onPress: () => navigation.navigate('AddFriends'),
             }}
           />
         }

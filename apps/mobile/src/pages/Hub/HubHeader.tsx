@@ -1,7 +1,14 @@
 import type { MediaType } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, PosterRail, searchPillStyle, SectionHeading, Tappable } from '@/components';
+import {
+  AppText,
+  AppIcon,
+  PosterRail,
+  searchPillStyle,
+  SectionHeading,
+  Tappable,
+} from '@/components';
 import { SyncBanner } from '@/components/sync';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecentTitles } from '@/hooks/useLibrary';
@@ -21,7 +28,7 @@ export function HubHeader({ mediaType }: { mediaType: MediaType }): ReactElement
           style={searchPillStyle}
           onPress={() => navigation.navigate('Tabs', { screen: 'Search', params: { focus: true } })}
         >
-          <Icon name="search" size={18} tone="soft" />
+          <AppIcon name="search" size={18} tone="soft" />
           <AppText tone="soft">Search {many}</AppText>
         </Tappable>
         <Shortcuts />

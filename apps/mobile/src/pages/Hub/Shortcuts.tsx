@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Button, Icon, Tappable } from '@/components';
+import { AppText, Button, ButtonRow, AppIcon, Tappable } from '@/components';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { tw } from '@/styles';
 
@@ -21,29 +21,29 @@ export function Shortcuts(): ReactElement {
             onPress={() => navigation.navigate(page)}
             style={tw.style('flex-1 rounded-panel p-3', isMain ? 'bg-accent' : 'bg-card')}
           >
-            <Icon name={icon} />
+            <AppIcon name={icon} />
             <AppText variant="section" style={tw`mt-3`}>
               {page}
             </AppText>
           </Tappable>
         ))}
       </View>
-      <View style={tw`flex-row gap-sm`}>
+      <ButtonRow>
         <Button
           isSmall
           icon="download-outline"
           label="Import"
           onPress={() => navigation.navigate('Import')}
-          style={tw`flex-1 rounded-panel`}
+          style={tw`rounded-panel`}
         />
         <Button
           isSmall
           icon="telescope-outline"
           label="Deep mode"
           onPress={() => navigation.navigate('Deep')}
-          style={tw`flex-1 rounded-panel`}
+          style={tw`rounded-panel`}
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }

@@ -58,6 +58,7 @@ export function HubPage(): ReactElement {
         key={type}
         source={source}
         cardOf={catalogCard}
+        hasTallHeader
         header={<HubHeader mediaType={type} />}
         empty={
           <EmptyState

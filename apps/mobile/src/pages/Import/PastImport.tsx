@@ -1,6 +1,6 @@
 import type { ImportSummary } from '@twinpicks/core';
 import type { ReactElement } from 'react';
-import { Icon, ListRow, type IconName } from '@/components';
+import { AppIcon, ListRow, type IconName } from '@/components';
 import type { Tone } from '@/constants';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { countOf, timeAgo } from '@/utils/wording';
@@ -24,7 +24,7 @@ export function PastImport({ summary }: { summary: ImportSummary }): ReactElemen
   const [standing, icon, tone] = standingOf(summary);
   return (
     <ListRow
-      leading={<Icon name={icon} tone={tone} />}
+      leading={<AppIcon name={icon} tone={tone} />}
       title={summary.fileName ?? summary.format}
       subtitle={[standing, countOf(summary.records, 'record'), timeAgo(summary.createdAt)].join(
         ' · ',

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import {
   AppText,
   Banner,
+  LabelledField,
   ListRow,
   MediaTypeControl,
   Panel,
   PinnedAction,
+  RetryBanner,
   RowList,
   RowSkeletons,
   Screen,
@@ -27,6 +29,7 @@ export function ImportPage(): ReactElement {
 
   const header = (
     <View style={tw`gap-md px-md py-sm`}>
+      <RetryBanner error={past.error} onRetry={past.refetch} />
       <Panel>
         <AppText role="heading" variant="heading">
           Bring your history with you
@@ -39,12 +42,9 @@ export function ImportPage(): ReactElement {
           Nothing is saved until you have seen it, and you can undo it.
         </AppText>
       </Panel>
-      <View style={tw`gap-sm`}>
-        <AppText variant="small" tone="soft">
-          If a file names no type, read it as
-        </AppText>
+      <LabelledField label="If a file names no type, read it as">
         <MediaTypeControl />
-      </View>
+      </LabelledField>
       <Panel isFlush>
         <ListRow
           icon="clipboard-outline"
@@ -75,7 +75,7 @@ export function ImportPage(): ReactElement {
       }
     >
       <RowList
-        source={past}
+        source={{ ...past, error: null }}
         keyOf={({ id }) => id}
         renderItem={summary => <PastImport summary={summary} />}
         header={header}

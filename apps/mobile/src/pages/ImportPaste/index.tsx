@@ -1,11 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { MAX_PASTE_LENGTH } from '@twinpicks/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import {
-  AppText,
   Banner,
-  confirm,
+  LabelledField,
   MediaTypeControl,
   PinnedAction,
   Screen,
@@ -16,6 +14,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStartImport } from '@/hooks/useStartImport';
 import { errorMessage } from '@/services/api';
 import { useMediaType } from '@/store/mediaType';
+import { confirmDiscard } from '@/store/overlays';
 import { tw } from '@/styles';
 import { countOf, stateLabel } from '@/utils/wording';
 
@@ -44,11 +43,7 @@ export function ImportPastePage(): ReactElement {
   const start = useStartImport();
 
   usePreventRemove(text.trim() !== '' && text !== sentText, ({ data }) => {
-    void confirm({
-      title: 'Discard this list?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    }).then(isSure => isSure && navigation.dispatch(data.action));
+    void confirmDiscard('this list').then(isSure => isSure && navigation.dispatch(data.action));
   });
 
   const submit = (): void => {
@@ -76,7 +71,7 @@ export function ImportPastePage(): ReactElement {
       <TextField
         label="Your list"
         hint="One title a line. Bullets, years, ratings and headings are understood."
-        placeholder={EXAMPLES[mediaType]}
+        placeholder={`For example:\n${EXAMPLES[mediaType]}`}
         multiline
         autoCorrect={false}
         value={text}
@@ -87,10 +82,7 @@ export function ImportPastePage(): ReactElement {
         }}
         style={tw`h-60`}
       />
-      <View style={tw`gap-sm`}>
-        <AppText variant="small" isBold>
-          Lines that don&apos;t say otherwise are
-        </AppText>
+      <LabelledField label="Lines that don't say otherwise are">
         <MediaTypeControl />
         <SegmentedControl
           label="State of plain lines"
@@ -98,7 +90,7 @@ export function ImportPastePage(): ReactElement {
           value={state}
           onChange={setState}
         />
-      </View>
+      </LabelledField>
     </Screen>
   );
 }

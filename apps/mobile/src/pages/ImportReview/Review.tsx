@@ -1,14 +1,16 @@
 import { importsApi, type ImportDetail } from '@twinpicks/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip, ChipRow, EmptyState, RetryBanner, RowList, Screen } from '@/components';
+import { EmptyState, RetryBanner, RowList, Screen, SectionHeading } from '@/components';
 import { refreshQueries, useApiQuery } from '@/hooks/api';
 import { tw } from '@/styles';
-import { EFFECT_LABELS, isEffect, STATUSES } from './filters';
+import { EFFECT_LABELS, isEffect } from './filters';
+import { OptionButtons } from './options/OptionButtons';
 import { OptionSheets, type OptionSheet } from './options/OptionSheets';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewRow } from './row/ReviewRow';
 import { RowSheet } from './row/RowSheet';
+import { StatusFilter } from './StatusFilter';
 import { Summary } from './Summary';
 import { Tasks } from './Tasks';
 import { useImportActions } from './useImportActions';
@@ -36,35 +38,24 @@ export function Review({ detail, onChange, actions: barActions }: Props): ReactE
     if (next.savedAt !== detail.savedAt) setFilter('all');
   });
 
-  const chips = (
-    <ChipRow label="Rows to show">
-      {isEffect(filter) && (
-        <Chip label={EFFECT_LABELS[filter]} isSelected onPress={() => setFilter('all')} />
-      )}
-      <Chip label="All" isSelected={filter === 'all'} onPress={() => setFilter('all')} />
-      {STATUSES.filter(
-        status => status === filter || status === 'matched' || detail.counts[status] > 0,
-      ).map(status => (
-        <Chip
-          key={status}
-          label={`${detail.counts[status].toLocaleString('en')} ${status}`}
-          isSelected={filter === status}
-          onPress={() => setFilter(status)}
-        />
-      ))}
-    </ChipRow>
-  );
   const header = (
-    <View style={tw`gap-sm px-md py-sm`}>
+    <View style={tw`gap-sm px-md py-xs`}>
       {filter === 'all' && <Summary detail={detail} preview={preview.data} onFilter={setFilter} />}
+      {isEffect(filter) && (
+        <SectionHeading
+          title={EFFECT_LABELS[filter]}
+          action={{ label: 'All rows', onPress: () => setFilter('all') }}
+        />
+      )}
       <RetryBanner error={preview.error} onRetry={preview.refetch} />
       <Tasks
         detail={detail}
         conflicts={preview.data?.conflicts ?? 0}
         review={review}
         actions={actions}
-        onOpen={setSheet}
+        onOpenAssumptions={() => setSheet('assumptions')}
       />
+      {filter === 'all' && <OptionButtons detail={detail} onOpen={setSheet} />}
     </View>
   );
   return (
@@ -72,7 +63,7 @@ export function Review({ detail, onChange, actions: barActions }: Props): ReactE
       title={detail.status === 'saved' ? 'Import saved' : 'Review'}
       layout="fill"
       actions={barActions}
-      header={chips}
+      header={<StatusFilter counts={detail.counts} filter={filter} onChange={setFilter} />}
       footer={
         <ReviewFooter
           detail={detail}

@@ -1,10 +1,9 @@
 import type { ImportDetail } from '@twinpicks/core';
 import type { ReactElement } from 'react';
-import { Icon, ListRow, Panel, type ListRowProps } from '@/components';
+import { AppIcon, ListRow, Panel, type ListRowProps } from '@/components';
 import { countOf } from '@/utils/wording';
 import type { RowFilter } from './filters';
 import { describeAssumptions } from './options/Assumptions';
-import type { OptionSheet } from './options/OptionSheets';
 import type { ImportActions } from './useImportActions';
 import type { ReviewRows } from './useReviewRows';
 
@@ -13,52 +12,43 @@ interface Props {
   conflicts: number;
   review: ReviewRows;
   actions: ImportActions;
-  onOpen: (sheet: OptionSheet) => void;
+  onOpenAssumptions: () => void;
 }
 
 /** What is left to decide, as far as it bears on the rows shown. */
-export function Tasks({ detail, conflicts, review, actions, onOpen }: Props): ReactElement | null {
-  const { counts, lists, files, savedAt } = detail;
+export function Tasks({
+  detail,
+  conflicts,
+  review,
+  actions,
+  onOpenAssumptions,
+}: Props): ReactElement | null {
+  const { counts, savedAt } = detail;
   const under = (...filters: RowFilter[]): boolean => filters.includes(review.filter);
-  const isOpenToChoices = under('all') && !savedAt;
   const assumed = describeAssumptions(detail);
-  const leftOut = files.filter(file => file.leftOut).length;
 
   const candidates: (ListRowProps | false)[] = [
     under('all', 'ambiguous') &&
       counts.ambiguous > 0 && {
-        leading: <Icon name="help-circle" size={22} tone="gold" />,
+        leading: <AppIcon name="help-circle" size={22} tone="gold" />,
         title: `Answer ${countOf(counts.ambiguous, 'question')}`,
-        subtitle: 'One tap each: which title did you mean?',
+        subtitle: 'Which title did you mean?',
         onPress: () => review.startQuestions('ambiguous'),
       },
     under('all', 'conflict') &&
       conflicts > 0 && {
-        leading: <Icon name="star" size={22} tone="gold" />,
+        leading: <AppIcon name="star" size={22} tone="gold" />,
         title: `Choose ${countOf(conflicts, 'rating')}`,
         subtitle: 'The import and your library disagree',
         onPress: () => review.startQuestions('conflict'),
       },
-    isOpenToChoices &&
+    under('all') &&
+      !savedAt &&
       assumed !== '' && {
         icon: 'options-outline',
         title: 'What was assumed',
         subtitle: assumed,
-        onPress: () => onOpen('assumptions'),
-      },
-    isOpenToChoices &&
-      lists.length > 0 && {
-        icon: 'albums-outline',
-        title: 'Lists',
-        subtitle: `${lists.filter(list => list.isChosen).length} of ${lists.length} will become custom lists`,
-        onPress: () => onOpen('lists'),
-      },
-    under('all') &&
-      files.length > 0 && {
-        icon: 'folder-outline',
-        title: 'Files in the ZIP',
-        subtitle: `${files.length - leftOut} read, ${leftOut} left out`,
-        onPress: () => onOpen('files'),
+        onPress: onOpenAssumptions,
       },
     (under('unmatched') || (under('all') && savedAt !== null)) &&
       counts.unmatched + counts.ambiguous > 0 && {

@@ -8,7 +8,7 @@ import {
   ErrorState,
   PinnedAction,
   Screen,
-  Skeleton,
+  SkeletonBlock,
   SkeletonGroup,
 } from '@/components';
 import { useApiMutation, useApiQuery } from '@/hooks/api';
@@ -41,8 +41,8 @@ export function InvitePage(): ReactElement {
       <Screen title="Invite">
         {preview.isLoading ? (
           <SkeletonGroup style={tw`grow items-center justify-center gap-md`}>
-            <Skeleton style={tw`h-24 w-24 rounded-full`} />
-            <Skeleton style={tw`h-8 w-2/3`} />
+            <SkeletonBlock style={tw`h-24 w-24 rounded-full`} />
+            <SkeletonBlock style={tw`h-8 w-2/3`} />
           </SkeletonGroup>
         ) : hasStatus(preview.error, 400, 404) ? (
           <EmptyState
@@ -67,7 +67,7 @@ export function InvitePage(): ReactElement {
       ? {
           title: 'This is your own invite',
           message: 'Send it to a friend, or let them scan its QR code.',
-          action: { label: 'Go to Social', onPress: toSocial },
+          action: { label: 'Share your invite', onPress: () => navigation.replace('AddFriends') },
         }
       : relation === 'friend'
         ? {
@@ -88,7 +88,7 @@ export function InvitePage(): ReactElement {
     <Screen title="Invite" footer={<PinnedAction {...action} isBusy={accept.isPending} />}>
       <View style={tw`grow items-center justify-center gap-md px-md pb-xl`}>
         <Avatar name={username} size={AVATAR_SIZE} />
-        <AppText role="heading" variant="display" isCentred style={tw`max-w-full`}>
+        <AppText role="heading" variant="heading" isCentred style={tw`max-w-full`}>
           {title}
         </AppText>
         <AppText tone="soft" isCentred>

@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Poster } from '@/components';
+import { AppIcon, Poster } from '@/components';
 import { useStoredTitle } from '@/hooks/useLibrary';
 import type { CustomList } from '@/store/library';
 import { tw } from '@/styles';
@@ -13,7 +13,7 @@ export function ListCover({ list: { items } }: { list: CustomList }): ReactEleme
   if (title) return <Poster title={title} width={48} />;
   return (
     <View style={tw`h-18 w-12 items-center justify-center rounded-badge bg-card`}>
-      <Icon name="list" size={20} tone="soft" />
+      <AppIcon name="list" size={20} tone="soft" />
     </View>
   );
 }

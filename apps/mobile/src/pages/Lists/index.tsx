@@ -45,6 +45,7 @@ export function ListsPage(): ReactElement {
       <RowList
         source={{ ...source, error: source.error ?? pullFault }}
         keyOf={list => list.id}
+        hasTallHeader
         header={
           <View style={tw`gap-md px-md pt-sm`}>
             <MediaTypeControl />
@@ -82,7 +83,6 @@ export function ListsPage(): ReactElement {
         )}
         empty={
           <EmptyState
-            icon="albums-outline"
             title="No lists of your own yet"
             message="Gather films, shows and books for a mood, a trip or a club."
             action={{ label: 'Make a list', kind: 'primary', onPress: () => setIsNaming(true) }}

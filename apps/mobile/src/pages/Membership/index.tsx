@@ -7,7 +7,7 @@ import {
   PinnedAction,
   RetryBanner,
   Screen,
-  Skeleton,
+  SkeletonBlock,
   SkeletonGroup,
 } from '@/components';
 import { tw } from '@/styles';
@@ -33,9 +33,9 @@ export function MembershipPage(): ReactElement {
           <ErrorState error={error} onRetry={refetch} />
         ) : (
           <SkeletonGroup style={tw`gap-md`}>
-            <Skeleton style={tw`h-14 w-2/3`} />
-            <Skeleton style={tw`h-36`} />
-            <Skeleton style={tw`h-28`} />
+            <SkeletonBlock style={tw`h-14 w-2/3`} />
+            <SkeletonBlock style={tw`h-36`} />
+            <SkeletonBlock style={tw`h-28`} />
           </SkeletonGroup>
         )}
       </Screen>

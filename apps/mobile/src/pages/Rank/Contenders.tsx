@@ -1,7 +1,7 @@
 import type { TitleSummary } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, Poster, Tappable } from '@/components';
+import { AppText, AppIcon, Poster, Tappable } from '@/components';
 import { SPACE } from '@/constants';
 import { useAppWidth } from '@/hooks/useLayout';
 import { tw } from '@/styles';
@@ -38,7 +38,7 @@ export function Contenders({ pair: [left, right], winnerId, onPick }: Props): Re
       </View>
       {winnerId === title.id && (
         <View style={tw`absolute right-2 top-2 rounded-full bg-gold p-sm`}>
-          <Icon name="trophy" size={20} tone="screen" />
+          <AppIcon name="trophy" size={20} tone="screen" />
         </View>
       )}
     </Tappable>

@@ -8,7 +8,7 @@ import {
   ErrorState,
   MediaTypeControl,
   Screen,
-  Skeleton,
+  SkeletonBlock,
   SkeletonGroup,
 } from '@/components';
 import { SyncButton } from '@/components/sync';
@@ -63,8 +63,8 @@ function Matchup({ mediaType }: { mediaType: MediaType }): ReactElement {
   if (isLoading) {
     return (
       <SkeletonGroup style={tw`grow flex-row items-center gap-md`}>
-        <Skeleton style={tw`h-80 flex-1`} />
-        <Skeleton style={tw`h-80 flex-1`} />
+        <SkeletonBlock style={tw`h-80 flex-1`} />
+        <SkeletonBlock style={tw`h-80 flex-1`} />
       </SkeletonGroup>
     );
   }

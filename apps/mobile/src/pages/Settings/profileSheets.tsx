@@ -1,15 +1,7 @@
 import { usernameSchema } from '@twinpicks/core';
 import xor from 'lodash/xor';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Banner,
-  Button,
-  confirm,
-  RegionFields,
-  Sheet,
-  UsernameField,
-  withinRegion,
-} from '@/components';
+import { Banner, Button, RegionFields, Sheet, UsernameField, withinRegion } from '@/components';
 import { useCheckedText } from '@/hooks/useCheckedText';
 import { useProfileEdit } from '@/hooks/useProfileEdit';
 import { useUser } from '@/hooks/useUser';
@@ -70,16 +62,8 @@ function EditSheet({
   onClose,
   children,
 }: EditSheetProps): ReactElement {
-  const leave = async (): Promise<void> => {
-    const question = {
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    };
-    if (!isChanged || (await confirm(question))) onClose();
-  };
   return (
-    <Sheet isOpen title={title} onClose={() => void leave()}>
+    <Sheet isOpen title={title} unsaved={isChanged && 'your changes'} onClose={onClose}>
       {children}
       {editing.error && <Banner isError message={`Not saved. ${errorMessage(editing.error)}`} />}
       <Button

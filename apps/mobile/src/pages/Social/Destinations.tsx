@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, CountBadge, Icon, Tappable, type IconName } from '@/components';
+import { AppText, CountBadge, AppIcon, Tappable, type IconName } from '@/components';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnreadShares } from '@/hooks/useShares';
 import { tw } from '@/styles';
@@ -19,7 +19,7 @@ function Tile({ icon, label, count = 0, onPress }: TileProps): ReactElement {
       onPress={onPress}
       style={tw`min-h-14 flex-1 flex-row items-center gap-sm rounded-panel bg-card px-md py-sm`}
     >
-      <Icon name={icon} size={22} tone="alert" />
+      <AppIcon name={icon} size={22} tone="alert" />
       <AppText isBold style={tw`flex-1`}>
         {label}
       </AppText>

@@ -26,10 +26,11 @@ export function SocialPage(): ReactElement {
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<FriendOrder>('score');
   const { friends = [], incoming, outgoing } = list.data ?? {};
-  const name = search.trim();
+  const hasFriends = friends.length > 0;
+  const name = hasFriends ? search.trim() : '';
   const addFriends = (): void => navigation.navigate('AddFriends', name ? { q: name } : undefined);
 
-  const heading = friends.length > 0 && (
+  const heading = hasFriends && (
     <View style={tw`flex-row items-center px-md pt-md`}>
       <SectionHeading title="Friends" style={tw`flex-1`} />
       <ChipRow wraps label="Sort by">
@@ -59,9 +60,11 @@ export function SocialPage(): ReactElement {
       layout="fill"
       actions={<IconButton icon="person-add-outline" label="Add friends" onPress={addFriends} />}
       header={
-        <View style={tw`px-md pb-3`}>
-          <SearchField label="Search friends" value={search} onChangeText={setSearch} />
-        </View>
+        hasFriends && (
+          <View style={tw`px-md pb-3`}>
+            <SearchField label="Search friends" value={search} onChangeText={setSearch} />
+          </View>
+        )
       }
     >
       <RowList

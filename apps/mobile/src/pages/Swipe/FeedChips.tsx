@@ -10,7 +10,7 @@ import {
   RetryBanner,
   SectionHeading,
   Sheet,
-  Skeleton,
+  SkeletonBlock,
   SkeletonGroup,
 } from '@/components';
 import { useApiQuery } from '@/hooks/api';
@@ -62,7 +62,7 @@ export function FeedChips({ mediaType, chosenKey, onChoose }: Props): ReactEleme
         {isLoading ? (
           <SkeletonGroup style={tw`flex-row gap-sm px-md`}>
             {[0, 1, 2].map(key => (
-              <Skeleton key={key} style={tw`h-9 w-20 rounded-full`} />
+              <SkeletonBlock key={key} style={tw`h-9 w-20 rounded-full`} />
             ))}
           </SkeletonGroup>
         ) : (

@@ -1,7 +1,7 @@
 import type { MediaType } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, IconButton } from '@/components';
+import { AppText, AppIcon, IconButton } from '@/components';
 import { useMark } from '@/hooks/useLibrary';
 import type { Swipe } from '@/store/deck';
 import { tw } from '@/styles';
@@ -10,6 +10,7 @@ import { verdictReport } from './verdicts';
 
 // Ten targets do not fit a thumb across a phone: five give the rating, and two more adjust it.
 const STAR_RATINGS = [2, 4, 6, 8, 10];
+const ONE_LINE = { variant: 'small', numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
 
 interface Props {
   swipe: Swipe | undefined;
@@ -20,17 +21,11 @@ interface Props {
 /** Always the same height, so that the deck never moves under a finger. */
 export function LastSwipe({ swipe, mediaType, onRate }: Props): ReactElement {
   return (
-    <View style={tw`h-14 flex-row items-center px-md`}>
+    <View style={tw`h-19 items-center justify-center px-md`}>
       {swipe ? (
         <Report swipe={swipe} onRate={onRate} />
       ) : (
-        <AppText
-          variant="small"
-          tone="soft"
-          isCentred
-          maxFontSizeMultiplier={1.3}
-          style={tw`flex-1`}
-        >
+        <AppText variant="small" tone="soft" isCentred maxFontSizeMultiplier={1.3}>
           {`Right if ${MEDIA_WORDS[mediaType].done}, up to save, left to skip`}
         </AppText>
       )}
@@ -44,15 +39,13 @@ function Report({
 }: Omit<Props, 'mediaType'> & { swipe: Swipe }): ReactElement {
   const mark = useMark(title.id);
   const canRate = verdict === 'watched';
-  const text = { numberOfLines: 1, maxFontSizeMultiplier: 1.3, isCentred: !canRate };
   return (
     <>
-      <View role="status" style={tw`flex-1`}>
-        <AppText {...text} variant="caption" tone="soft">
-          {verdictReport(verdict, title.mediaType)}
-          {canRate && !mark?.rating && '. Rate it?'}
+      <View role="status" style={tw`max-w-full flex-row gap-xs`}>
+        <AppText {...ONE_LINE} tone="soft" style={tw`shrink-0`}>
+          {verdictReport(verdict, title.mediaType)}:
         </AppText>
-        <AppText {...text} variant="small" isBold>
+        <AppText {...ONE_LINE} isBold style={tw`shrink`}>
           {title.name}
         </AppText>
       </View>
@@ -67,7 +60,10 @@ function QuickRating({
 }: Pick<Props, 'onRate'> & { rating: number | null }): ReactElement {
   if (rating === null) {
     return (
-      <View role="group" aria-label="Rating" style={tw`-mr-sm flex-row`}>
+      <View role="group" aria-label="Rating" style={tw`flex-row items-center`}>
+        <AppText {...ONE_LINE} tone="soft" style={tw`pr-xs`}>
+          Rate it?
+        </AppText>
         {STAR_RATINGS.map(value => (
           <IconButton
             key={value}
@@ -90,7 +86,7 @@ function QuickRating({
         onPress={() => onRate(rating - 1)}
       />
       <View style={tw`min-w-20 flex-row items-center justify-center gap-xs`}>
-        <Icon name="star" tone="gold" size={16} />
+        <AppIcon name="star" tone="gold" size={16} />
         <AppText tone="gold" isBold aria-live="polite" maxFontSizeMultiplier={1.3}>
           {`${rating}/10`}
         </AppText>

@@ -1,7 +1,7 @@
 import type { MediaType } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, Tappable, type IconName } from '@/components';
+import { AppText, AppIcon, Tappable, type IconName } from '@/components';
 import type { Tone } from '@/constants';
 import type { Verdict } from '@/store/deck';
 import { tw } from '@/styles';
@@ -73,7 +73,7 @@ function RoundButton({ icon, tone, caption, label, ...button }: RoundButtonProps
             tone ? 'h-15 w-15 border border-control' : 'h-touch w-touch',
           )}
         >
-          <Icon name={icon} tone={tone ?? 'soft'} size={tone ? 28 : 20} />
+          <AppIcon name={icon} tone={tone ?? 'soft'} size={tone ? 28 : 20} />
         </View>
       </View>
       <AppText variant="caption" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.2}>

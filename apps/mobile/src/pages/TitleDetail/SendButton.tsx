@@ -1,7 +1,6 @@
 import type { TitleSummary } from '@twinpicks/core';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components';
-import { tw } from '@/styles';
 import { SendSheet } from './SendSheet';
 
 export function SendButton({ title }: { title: TitleSummary }): ReactElement {
@@ -13,7 +12,6 @@ export function SendButton({ title }: { title: TitleSummary }): ReactElement {
         icon="paper-plane-outline"
         label="Send to a friend"
         onPress={() => setIsOpen(true)}
-        style={tw`flex-1`}
       />
       {isOpen && <SendSheet title={title} onClose={() => setIsOpen(false)} />}
     </>

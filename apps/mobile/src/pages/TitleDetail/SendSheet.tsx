@@ -9,15 +9,11 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import {
-  Avatar,
   Button,
   EmptyState,
   ErrorState,
   FieldError,
-  ListRow,
-  Panel,
   RowSkeletons,
-  SearchField,
   Sheet,
   TextField,
 } from '@/components';
@@ -25,9 +21,8 @@ import { useApiMutation, useApiQuery } from '@/hooks/api';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { errorMessage } from '@/services/api';
 import { askForNotifications } from '@/store/notifications';
-import { mayDiscard, toast } from '@/store/overlays';
-
-const SHOWN_FRIENDS = 8;
+import { toast } from '@/store/overlays';
+import { FEW_FRIENDS, FriendChooser } from './FriendChooser';
 
 export function SendSheet({
   title,
@@ -38,7 +33,6 @@ export function SendSheet({
 }): ReactElement {
   const navigation = useAppNavigation();
   const { data, error, isLoading, refetch } = useApiQuery(friendsApi.list, {}, { persist: true });
-  const [filter, setFilter] = useState('');
   const [username, setUsername] = useState<string>();
   const [note, setNote] = useState('');
   // One for the sheet, so that trying again after a lost reply sends no second share.
@@ -52,23 +46,22 @@ export function SendSheet({
     },
   });
   const noteError = noteSchema.safeParse(note).error?.issues[0]?.message;
-  const friends = data?.friends ?? [];
-  const shown = username
-    ? friends.filter(friend => friend.username === username)
-    : friends.filter(friend => friend.username.toLowerCase().includes(filter.trim().toLowerCase()));
+  const friends = data?.friends.map(friend => friend.username) ?? [];
 
   const findFriends = (): void => {
     onClose();
-    navigation.popTo('Tabs', { screen: 'Social' });
+    navigation.navigate('AddFriends');
   };
 
   return (
     <Sheet
       isOpen
+      isTall={friends.length > FEW_FRIENDS}
       title={`Send ${title.name}`}
-      onClose={() => void mayDiscard(note).then(may => may && onClose())}
+      unsaved={note.trim() && 'your note'}
+      onClose={onClose}
     >
-      {isLoading && <RowSkeletons />}
+      {isLoading && <RowSkeletons count={3} isRound />}
       {!data && !isLoading && <ErrorState error={error} onRetry={refetch} />}
       {data && !friends.length && (
         <EmptyState
@@ -78,22 +71,8 @@ export function SendSheet({
           action={{ label: 'Find friends', onPress: findFriends }}
         />
       )}
-      {!username && friends.length > SHOWN_FRIENDS && (
-        <SearchField label="Search your friends" value={filter} onChangeText={setFilter} />
-      )}
-      {shown.length > 0 && (
-        <Panel isFlush>
-          {shown.slice(0, SHOWN_FRIENDS).map(friend => (
-            <ListRow
-              key={friend.username}
-              title={friend.username}
-              subtitle={username && friends.length > 1 ? 'Tap to choose someone else' : undefined}
-              leading={<Avatar name={friend.username} size={36} />}
-              isSelected={friend.username === username}
-              onPress={() => setUsername(username ? undefined : friend.username)}
-            />
-          ))}
-        </Panel>
+      {friends.length > 0 && (
+        <FriendChooser usernames={friends} chosen={username} onChoose={setUsername} />
       )}
       {username && (
         <>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
+  ButtonRow,
   EmptyState,
   ErrorState,
   MarkSheet,
@@ -10,7 +11,7 @@ import {
   Poster,
   RetryBanner,
   Screen,
-  Skeleton,
+  SkeletonBlock,
   SkeletonGroup,
 } from '@/components';
 import { POSTER_RATIO, RADIUS } from '@/constants';
@@ -39,9 +40,9 @@ export function TitleDetailPage(): ReactElement {
       <Screen>
         {isLoading ? (
           <SkeletonGroup style={tw`items-center gap-md`}>
-            <Skeleton style={{ width, height: width / POSTER_RATIO }} />
-            <Skeleton style={tw`h-8 w-2/3`} />
-            <Skeleton style={tw`h-24 w-full`} />
+            <SkeletonBlock style={{ width, height: width / POSTER_RATIO }} />
+            <SkeletonBlock style={tw`h-8 w-2/3`} />
+            <SkeletonBlock style={tw`h-24 w-full`} />
           </SkeletonGroup>
         ) : hasStatus(error, 400, 404) ? (
           <EmptyState
@@ -69,10 +70,10 @@ export function TitleDetailPage(): ReactElement {
             .join(' · ')}
         </AppText>
       </View>
-      <View style={tw`flex-row gap-sm`}>
+      <ButtonRow>
         <ListButton title={title} />
         <SendButton title={title} />
-      </View>
+      </ButtonRow>
       <OwnFacts title={title} />
       <RetryBanner error={title.synopsis === undefined ? error : null} onRetry={refetch} />
       {title.synopsis ? <AppText selectable>{title.synopsis}</AppText> : null}

@@ -1,7 +1,7 @@
 /** `offline` is any call that got no reply from this server; `http` is its refusal. */
 export type ApiFailure = 'offline' | 'timeout' | 'http';
 
-interface Details {
+interface Refusal {
   status?: number;
   code?: string;
   retryAfterMs?: number;
@@ -16,7 +16,7 @@ export class ApiError extends Error {
   readonly code: string;
   readonly retryAfterMs: number | null;
 
-  constructor(kind: ApiFailure, message: string, details: Details = {}) {
+  constructor(kind: ApiFailure, message: string, details: Refusal = {}) {
     super(message);
     this.kind = kind;
     this.status = details.status ?? null;

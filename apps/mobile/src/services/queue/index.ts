@@ -1,5 +1,5 @@
 export { EditQueue } from './EditQueue';
 export { createTurns } from './inTurn';
-export { readRows, removeRows } from './queueRows';
+export { readRows } from './queueRows';
 export type * from './types';
 export { backOffMs } from './retryRules';

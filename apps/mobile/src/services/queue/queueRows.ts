@@ -7,24 +7,15 @@ export interface Row<Value> {
   value: Value;
 }
 
-async function keysUnder(storage: KeyValueStorage, prefix: string): Promise<string[]> {
-  return (await storage.getAllKeys()).filter(key => key.startsWith(prefix)).sort();
-}
-
 /** The JSON rows under a prefix, in key order. A damaged row does not hide the others. */
 export async function readRows<Value>(
   storage: KeyValueStorage,
   prefix: string,
 ): Promise<Row<Value>[]> {
-  const keys = await keysUnder(storage, prefix);
+  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix)).sort();
   const pairs = keys.length ? await storage.multiGet(keys) : [];
   return pairs.flatMap(([key, text]) => {
     const value = attempt(() => JSON.parse(text ?? 'null') as Value | null);
     return value === null || isError(value) ? [] : [{ key, value }];
   });
-}
-
-export async function removeRows(storage: KeyValueStorage, prefix: string): Promise<void> {
-  const keys = await keysUnder(storage, prefix);
-  if (keys.length) await storage.multiRemove(keys);
 }

@@ -1,8 +1,6 @@
 import { inProgressState, RATING_SCALES, type ImportDetail, type MarkState } from '@twinpicks/core';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppText, Chip, ChipRow } from '@/components';
-import { tw } from '@/styles';
+import type { ReactElement } from 'react';
+import { Chip, ChipField } from '@/components';
 import { countOf, stateLabel, stateOptions } from '@/utils/wording';
 import type { ImportChoices } from '../useImportActions';
 
@@ -36,7 +34,7 @@ export function Assumptions({ detail, onChoose }: Props): ReactElement {
   return (
     <>
       {dates && (
-        <Choice label={`Dates like ${dates.example} are written`}>
+        <ChipField label={`Dates like ${dates.example} are written`}>
           {(['dayFirst', 'monthFirst'] as const).map(dateOrder => (
             <Chip
               key={dateOrder}
@@ -45,10 +43,10 @@ export function Assumptions({ detail, onChoose }: Props): ReactElement {
               onPress={() => onChoose({ dateOrder })}
             />
           ))}
-        </Choice>
+        </ChipField>
       )}
       {states.map(({ group, label, records, state }) => (
-        <Choice key={group} label={`${label} (${countOf(records, 'record')})`}>
+        <ChipField key={group} label={`${label} (${countOf(records, 'record')})`}>
           {options.map(({ value, label: name }) => (
             <Chip
               key={name}
@@ -57,10 +55,10 @@ export function Assumptions({ detail, onChoose }: Props): ReactElement {
               onPress={() => onChoose({ states: { [group]: value } })}
             />
           ))}
-        </Choice>
+        </ChipField>
       ))}
       {ratingScale && (
-        <Choice label="Ratings are">
+        <ChipField label="Ratings are">
           {RATING_SCALES.map(scale => (
             <Chip
               key={scale}
@@ -69,21 +67,8 @@ export function Assumptions({ detail, onChoose }: Props): ReactElement {
               onPress={() => onChoose({ ratingScale: scale })}
             />
           ))}
-        </Choice>
+        </ChipField>
       )}
     </>
-  );
-}
-
-function Choice({ label, children }: { label: string; children: ReactNode }): ReactElement {
-  return (
-    <View style={tw`gap-xs`}>
-      <AppText variant="small" isBold>
-        {label}
-      </AppText>
-      <ChipRow wraps label={label}>
-        {children}
-      </ChipRow>
-    </View>
   );
 }

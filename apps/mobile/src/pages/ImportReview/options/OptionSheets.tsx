@@ -2,7 +2,7 @@ import type { ImportDetail } from '@twinpicks/core';
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, ListRow, Sheet } from '@/components';
+import { Button, ButtonRow, ListRow, Sheet } from '@/components';
 import { tw } from '@/styles';
 import { countOf } from '@/utils/wording';
 import type { ImportActions } from '../useImportActions';
@@ -49,14 +49,11 @@ function ListChoices({
   const choose = (chosenListIds: number[]): void => actions.configure({ chosenListIds });
   return (
     <>
-      <View style={tw`flex-row gap-sm px-md pb-sm`}>
-        <Button
-          isSmall
-          label="Choose all"
-          onPress={() => choose(lists.map(list => list.id))}
-          style={tw`flex-1`}
-        />
-        <Button isSmall label="Choose none" onPress={() => choose([])} style={tw`flex-1`} />
+      <View style={tw`px-md pb-sm`}>
+        <ButtonRow>
+          <Button isSmall label="Choose all" onPress={() => choose(lists.map(list => list.id))} />
+          <Button isSmall label="Choose none" onPress={() => choose([])} />
+        </ButtonRow>
       </View>
       {lists.map(({ id, name, records, isChosen }) => (
         <ListRow

@@ -1,7 +1,7 @@
 import { ownTitleSchema, type ImportRow, type OwnTitle } from '@twinpicks/core';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Button, MEDIA_TYPE_OPTIONS, SegmentedControl, TextField } from '@/components';
+import { AppText, Button, MediaTypeChoice, TextField } from '@/components';
 import { tw } from '@/styles';
 import { MEDIA_WORDS } from '@/utils/wording';
 
@@ -36,12 +36,7 @@ export function OwnTitleForm({ row, isBusy, onSubmit }: Props): ReactElement {
       <AppText variant="small" tone="soft">
         Only you will see a title that you add.
       </AppText>
-      <SegmentedControl
-        label="Media type"
-        options={MEDIA_TYPE_OPTIONS}
-        value={mediaType}
-        onChange={setMediaType}
-      />
+      <MediaTypeChoice value={mediaType} onChange={setMediaType} />
       <TextField label="Name" {...field('name')} />
       <TextField label="Year (optional)" inputMode="numeric" {...field('year')} />
       <TextField label={`${MEDIA_WORDS[mediaType].creator} (optional)`} {...field('creator')} />

@@ -1,7 +1,7 @@
 import type { ImportRow } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, ListRow, Poster } from '@/components';
+import { AppText, AppIcon, ListRow, Poster } from '@/components';
 import { tw } from '@/styles';
 import { nameAndYear } from '@/utils/wording';
 import { STATUS_TONES } from '../filters';
@@ -25,7 +25,7 @@ export function ReviewRow({ row, onPress }: { row: ImportRow; onPress: () => voi
           <Poster title={title} width={48} />
         ) : (
           <View style={tw`h-18 w-12 items-center justify-center rounded-badge bg-card`}>
-            <Icon name={ICONS[row.status]} tone={STATUS_TONES[row.status]} />
+            <AppIcon name={ICONS[row.status]} tone={STATUS_TONES[row.status]} />
           </View>
         )
       }

@@ -7,7 +7,7 @@ import {
 } from '@twinpicks/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Button, Panel, RowSkeletons, Sheet } from '@/components';
+import { AppText, Button, ButtonRow, Panel, RowSkeletons, Sheet } from '@/components';
 import { useApiMutation } from '@/hooks/api';
 import { tw } from '@/styles';
 import { countOf } from '@/utils/wording';
@@ -109,38 +109,24 @@ function RowEditor({ row, detail, review, onEdited }: Props & { row: ImportRow }
           {!row.isSaved && <Candidates {...choice} />}
           {!row.isSaved && (
             <View style={tw`gap-sm px-md pt-md`}>
-              <View style={tw`flex-row gap-sm`}>
-                <Button
-                  isSmall
-                  icon="search"
-                  label="Search"
-                  onPress={() => setView('search')}
-                  style={tw`flex-1`}
-                />
-                <Button
-                  isSmall
-                  icon="add"
-                  label="Add as my own"
-                  onPress={() => setView('own')}
-                  style={tw`flex-1`}
-                />
-              </View>
-              <View style={tw`flex-row gap-sm`}>
+              <ButtonRow>
+                <Button isSmall icon="search" label="Search" onPress={() => setView('search')} />
+                <Button isSmall icon="add" label="Add as my own" onPress={() => setView('own')} />
+              </ButtonRow>
+              <ButtonRow>
                 {(row.status !== 'ignored' || row.isSkipped) && (
                   <Button
                     isSmall
                     label={row.isSkipped ? 'Bring it back' : 'Skip this row'}
                     onPress={() => edit({ isSkipped: !row.isSkipped })}
-                    style={tw`flex-1`}
                   />
                 )}
                 <Button
                   isSmall
                   label={review.leaveForLater ? 'Decide later' : 'Done'}
                   onPress={review.leaveForLater ?? review.close}
-                  style={tw`flex-1`}
                 />
-              </View>
+              </ButtonRow>
             </View>
           )}
         </>

@@ -4,11 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
-  MEDIA_TYPE_OPTIONS,
+  MediaTypeChoice,
   RetryBanner,
   RowSkeletons,
   SearchField,
-  SegmentedControl,
   TitleRow,
 } from '@/components';
 import { useApiQuery } from '@/hooks/api';
@@ -32,6 +31,7 @@ function TitleChoices({ titles, isBusy, onPick }: Props & { titles: Title[] }): 
           subtitle={[upperFirst(MEDIA_WORDS[title.mediaType].one), yearAndCreator(title)]
             .filter(Boolean)
             .join(' · ')}
+          hasChevron
           isDisabled={isBusy}
           onPress={() => onPick(title.id)}
         />
@@ -46,11 +46,9 @@ export function Candidates(props: Props): ReactElement | null {
   if (!titles.length) return null;
   return (
     <View>
-      {status !== 'ambiguous' && (
-        <AppText variant="small" isBold style={tw`px-md`}>
-          Or did you mean
-        </AppText>
-      )}
+      <AppText variant="small" isBold style={tw`px-md`}>
+        {status === 'ambiguous' ? 'Tap the one you meant' : 'Or did you mean'}
+      </AppText>
       <TitleChoices titles={titles} {...props} />
     </View>
   );
@@ -74,12 +72,7 @@ export function TitleSearch(props: Props): ReactElement {
           value={text}
           onChangeText={setText}
         />
-        <SegmentedControl
-          label="Media type"
-          options={MEDIA_TYPE_OPTIONS}
-          value={type}
-          onChange={setType}
-        />
+        <MediaTypeChoice value={type} onChange={setType} />
         <RetryBanner error={error} onRetry={refetch} />
         {q !== '' && data?.items.length === 0 && (
           <AppText variant="small" tone="soft">

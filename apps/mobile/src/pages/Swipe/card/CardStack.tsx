@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { Skeleton, SkeletonGroup } from '@/components';
+import { SkeletonBlock, SkeletonGroup } from '@/components';
 import { POSTER_RATIO, SPACE } from '@/constants';
 import { SHOWN_CARDS, type TrailState, type Verdict } from '@/store/deck';
 import { tw } from '@/styles';
@@ -51,7 +51,7 @@ export function CardStack({ cards, flying, undone, isLoading, ...handlers }: Pro
         <View style={size}>
           {isLoading && (
             <SkeletonGroup>
-              <Skeleton style={[tw`rounded-sheet`, size]} />
+              <SkeletonBlock style={[tw`rounded-sheet`, size]} />
             </SkeletonGroup>
           )}
           {layers.map(layer => (

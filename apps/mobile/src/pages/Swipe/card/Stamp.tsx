@@ -1,7 +1,7 @@
 import type { MediaType } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { AppText, Icon } from '@/components';
+import { AppText, AppIcon } from '@/components';
 import { PALETTE } from '@/constants';
 import type { Verdict } from '@/store/deck';
 import { tw } from '@/styles';
@@ -42,7 +42,7 @@ export function Stamp({ verdict, mediaType, offset }: Props): ReactElement {
         pressed,
       ]}
     >
-      <Icon name={icon} tone={tone} size={26} />
+      <AppIcon name={icon} tone={tone} size={26} />
       <AppText variant="display" tone={tone} allowFontScaling={false} style={tw`uppercase`}>
         {verdictWord(verdict, mediaType)}
       </AppText>

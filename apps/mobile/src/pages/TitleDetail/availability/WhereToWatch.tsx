@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RetryBanner, SectionHeading, Skeleton, SkeletonGroup } from '@/components';
+import { RetryBanner, SectionHeading, SkeletonBlock, SkeletonGroup } from '@/components';
 import { useAvailability } from '@/hooks/useAvailability';
 import { tw } from '@/styles';
 import { OfferPanel } from './OfferPanel';
@@ -18,7 +18,7 @@ export function WhereToWatch({ titleId }: { titleId: string }): ReactElement {
         />
       ) : isLoading ? (
         <SkeletonGroup>
-          <Skeleton style={tw`h-14 rounded-panel`} />
+          <SkeletonBlock style={tw`h-14 rounded-panel`} />
         </SkeletonGroup>
       ) : (
         <RetryBanner error={error} onRetry={refetch} />

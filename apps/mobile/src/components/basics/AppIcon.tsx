@@ -16,6 +16,6 @@ export function loadIconFont(): Promise<void> {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 24, tone = 'ink' }: Props): ReactElement {
+export function AppIcon({ name, size = 24, tone = 'ink' }: Props): ReactElement {
   return <Ionicons name={name} size={size} color={PALETTE[tone]} aria-hidden />;
 }

@@ -4,7 +4,7 @@ import { MOTION_MS } from '@/constants';
 import { tw } from '@/styles';
 
 /** One grey block; give it a size. */
-export function Skeleton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+export function SkeletonBlock({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   return <View style={[tw`rounded-card bg-control`, style]} />;
 }
 
@@ -45,10 +45,10 @@ export function RowSkeletons({
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={tw`flex-row items-center gap-md px-md py-sm`}>
-          <Skeleton style={isRound ? tw`h-touch w-touch rounded-full` : tw`h-18 w-12`} />
+          <SkeletonBlock style={isRound ? tw`h-touch w-touch rounded-full` : tw`h-18 w-12`} />
           <View style={tw`flex-1 gap-sm`}>
-            <Skeleton style={tw`h-4 w-2/3`} />
-            <Skeleton style={tw`h-3 w-1/3`} />
+            <SkeletonBlock style={tw`h-4 w-2/3`} />
+            <SkeletonBlock style={tw`h-3 w-1/3`} />
           </View>
         </View>
       ))}
