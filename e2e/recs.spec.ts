@@ -35,6 +35,8 @@ test('acceptance 4: with 10 marks, the mood gives five unwatched titles with rea
   await expect(picks).toHaveCount(5);
   for (const pick of await picks.all()) {
     await expect(pick).toContainText(/which you rated \d+\/10/);
+    const reason = (await pick.getByText(/which you rated/).boundingBox())!;
+    expect(reason.width, 'the reason spans its card').toBeGreaterThan(300);
     expect(watched).not.toContain(await pick.getAttribute('aria-label'));
   }
   await picks

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
@@ -19,7 +19,7 @@ const share = { title: 'A friend sent Heat', body: 'Watch it', path: '/app/inbox
 async function askToDelete() {
   fireEvent.press(await screen.findByText('Delete account'));
   await screen.findByText('Delete your account?');
-  fireEvent.press(screen.getByLabelText('Delete account'));
+  await act(async () => fireEvent.press(screen.getByLabelText('Delete account')));
 }
 
 beforeEach(() => {

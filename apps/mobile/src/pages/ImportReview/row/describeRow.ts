@@ -20,7 +20,7 @@ export function describeRow(row: ImportRow): string {
   const { effect, before, after, conflict } = row.outcome;
   const [was, becomes] = [describeMark(before, mediaType), describeMark(after, mediaType)];
   if (conflict?.kept === null)
-    return `Choose a rating: ${conflict.stored} in your library, ${conflict.imported} here`;
+    return `Your ${conflict.stored}/10, or the imported ${conflict.imported}?`;
   if (effect === 'add') return `New: ${becomes}`;
   if (effect === 'keep') return after.state ? `Stays: ${becomes}` : 'Not marked';
   return was === becomes ? `${becomes}, with its date` : `${was} → ${becomes}`;
