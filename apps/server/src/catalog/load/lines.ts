@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { StringDecoder } from 'node:string_decoder';
 
 /** Several times Wikidata's largest entity. */
@@ -13,9 +14,16 @@ export async function* splitLines(
   const decoder = new StringDecoder();
   const tidy = (lines: string[]): string[] =>
     lines.map(line => (line.length > maxLength ? OVERLONG_LINE : line.trim())).filter(Boolean);
+  // The large dumps escape every other character, and Latin-1 decodes several times faster.
+  const decode = ({ buffer, byteOffset, length }: Uint8Array): string => {
+    const bytes = Buffer.from(buffer, byteOffset, length);
+    return length && isAscii(bytes)
+      ? decoder.end() + bytes.toString('latin1')
+      : decoder.write(bytes);
+  };
   let open = '';
   for await (const chunk of chunks) {
-    const lines = decoder.write(chunk).split('\n');
+    const lines = decode(chunk).split('\n');
     lines[0] = open.length > maxLength ? open : open + lines[0];
     open = lines.pop()!;
     if (lines.length) yield tidy(lines);
