@@ -1,41 +1,18 @@
 import type { ImportFact } from '@twinpicks/core';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { absorbDraft, PLAIN_GROUP, queryKey, tidyText, type Draft } from '../draft';
+import { PLAIN_GROUP, queryKey, tidyText, type Draft } from '../draft';
 import { unpack } from '../packing';
 import { readPaste, type PastedLine } from '../paste';
 import { importParts, importRows, type StoredImport } from '../tables';
 import { NO_COUNTS } from './counts';
-import type { MatchedDraft, RowMatch, RowMatcher } from './row-matcher';
+import { RowList } from './row-list';
+import type { RowMatcher } from './row-matcher';
 import type { Run } from './run';
 import { writeRows, type StoredRow } from './stored-row';
 
 const ROWS_A_WRITE = 400;
 const SHARE_OF_MATCHING = 0.5;
-
-const areTwoFilms = (one: Draft, other: Draft): boolean =>
-  !!one.link && !!other.link && one.link !== other.link && one.query.year !== other.query.year;
-
-/** The review's rows as they are found, with the repeats of a title folded into its first. */
-class RowList {
-  readonly rows: MatchedDraft[] = [];
-  records = 0;
-  private readonly byKey = new Map<string, MatchedDraft>();
-
-  constructor(private readonly matcher: RowMatcher) {}
-
-  /** Rows that are not matched are folded where their `spelling` is the same. */
-  add(draft: Draft, match: RowMatch, spelling?: string): void {
-    this.records += draft.lines.length;
-    const key = match.titleId ?? spelling;
-    const row = { draft, ...match };
-    const earlier = key ? this.byKey.get(key) : undefined;
-    if (earlier && !areTwoFilms(earlier.draft, draft)) return absorbDraft(earlier.draft, draft);
-    if (earlier) this.matcher.settleRivals(earlier, row);
-    if (key && !draft.hasNamesake) this.byKey.set(key, row);
-    this.rows.push(row);
-  }
-}
 
 function draftOfLine(pasted: PastedLine, { mediaType }: StoredImport): Draft {
   const { line } = pasted;
@@ -91,10 +68,10 @@ export async function matchFirst(db: Database, run: Run, matcher: RowMatcher): P
     }
   }
 
-  const { rows, records } = list;
-  const counts = { ...NO_COUNTS, repeats: records - rows.length };
-  for (let from = 0; from < rows.length; from += ROWS_A_WRITE) {
-    const slice = rows.slice(from, from + ROWS_A_WRITE).map((row, at): StoredRow => {
+  const { length, records } = list;
+  const counts = { ...NO_COUNTS, repeats: records - length };
+  for (let from = 0; from < length; from += ROWS_A_WRITE) {
+    const slice = list.slice(from, from + ROWS_A_WRITE).map((row, at): StoredRow => {
       const { titleId, finding, draft } = row;
       const { facts, ...described } = draft;
       counts[finding.status]++;
@@ -109,7 +86,7 @@ export async function matchFirst(db: Database, run: Run, matcher: RowMatcher): P
         details,
       };
     });
-    const progress = SHARE_OF_MATCHING + (1 - SHARE_OF_MATCHING) * (from / rows.length);
+    const progress = SHARE_OF_MATCHING + (1 - SHARE_OF_MATCHING) * (from / length);
     await run.write({ progress }, tx => writeRows(tx, found.id, slice));
   }
 
@@ -124,7 +101,7 @@ export async function matchFirst(db: Database, run: Run, matcher: RowMatcher): P
       // An earlier run on another catalogue may have made more rows.
       await tx
         .delete(importRows)
-        .where(and(eq(importRows.importId, found.id), gt(importRows.id, rows.length)));
+        .where(and(eq(importRows.importId, found.id), gt(importRows.id, length)));
     },
   );
 }
