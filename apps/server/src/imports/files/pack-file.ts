@@ -4,7 +4,8 @@ import type { FileContext } from './layouts';
 import { readFile, type FileContents } from './read-file';
 import { UnreadableUpload } from './refusal';
 
-const DRAFTS_A_PART = 1000;
+/** So few that a part is garbage before it reaches the old heap. */
+const DRAFTS_A_PART = 200;
 
 export interface FileUpload {
   bytes: Uint8Array;

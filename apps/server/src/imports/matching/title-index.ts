@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import type { CatalogTitle } from '../../catalog/catalog-title';
 import { hashText, NumberList } from '../../catalog/hash-index';
 import { forEachPaced } from '../../catalog/pace';
@@ -43,7 +42,8 @@ interface Entries {
 
 /** The titles of one media type, by outside id, by name and by pieces of a name. */
 export class TitleIndex {
-  private readonly names = new LRUCache<CatalogTitle, WholeName[]>({ max: CACHED_TITLES });
+  /** Of the best-known titles only. Names that came and went here would pile up as old garbage. */
+  private readonly names = new Map<CatalogTitle, WholeName[]>();
   /** Scratch space of `near`, all zero between calls. */
   private readonly hits: Uint8Array;
 
@@ -93,8 +93,9 @@ export class TitleIndex {
   }
 
   namesOf(title: CatalogTitle): WholeName[] {
-    let names = this.names.get(title);
-    if (!names) this.names.set(title, (names = namesOf(title)));
+    const names = this.names.get(title) ?? namesOf(title);
+    if (title.popularity > (this.titles[CACHED_TITLES]?.popularity ?? -1))
+      this.names.set(title, names);
     return names;
   }
 
