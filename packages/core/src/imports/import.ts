@@ -6,7 +6,7 @@ import { markStateSchema } from '../library';
 export const importKindSchema = z.enum(['csv', 'paste']);
 export type ImportKind = z.infer<typeof importKindSchema>;
 
-export const importStatusSchema = z.enum(['parsing', 'review', 'saved', 'failed']);
+const importStatusSchema = z.enum(['parsing', 'review', 'saved', 'failed']);
 export type ImportStatus = z.infer<typeof importStatusSchema>;
 
 export const RATING_SCALES = [5, 10, 100] as const;
@@ -27,7 +27,7 @@ export const importCountsSchema = z.object({
 export type ImportCounts = z.infer<typeof importCountsSchema>;
 
 /** What the input left open. A part is empty or null where nothing had to be assumed. */
-export const importAssumptionsSchema = z.object({
+const importAssumptionsSchema = z.object({
   states: z.array(
     z.object({
       group: z.string().describe('The key to send back.'),
@@ -48,7 +48,7 @@ export const importAssumptionsSchema = z.object({
 });
 export type ImportAssumptions = z.infer<typeof importAssumptionsSchema>;
 
-export const importedListSchema = z.object({
+const importedListSchema = z.object({
   id: z.number(),
   name: z.string(),
   records: z.number(),
@@ -56,7 +56,7 @@ export const importedListSchema = z.object({
 });
 export type ImportedList = z.infer<typeof importedListSchema>;
 
-export const importedFileSchema = z.object({
+const importedFileSchema = z.object({
   name: z.string(),
   records: z.number(),
   leftOut: z.string().nullable().describe('Why it was not read, such as "Deleted entries".'),

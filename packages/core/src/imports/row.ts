@@ -9,10 +9,10 @@ export type ImportRowStatus = z.infer<typeof importRowStatusSchema>;
 export const importEffectSchema = z.enum(['add', 'change', 'keep']);
 export type ImportEffect = z.infer<typeof importEffectSchema>;
 
-export const keptRatingSchema = z.enum(['stored', 'imported']);
+const keptRatingSchema = z.enum(['stored', 'imported']);
 export type KeptRating = z.infer<typeof keptRatingSchema>;
 
-export const importSourceSchema = z.object({
+const importSourceSchema = z.object({
   file: z.string().nullable().describe('Its path, in a ZIP.'),
   line: z.number(),
   text: z.string().describe('The pasted line, or the cells that the import uses.'),

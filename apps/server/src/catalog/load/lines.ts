@@ -14,7 +14,7 @@ export async function* splitLines(
   const decoder = new StringDecoder();
   const tidy = (lines: string[]): string[] =>
     lines.map(line => (line.length > maxLength ? OVERLONG_LINE : line.trim())).filter(Boolean);
-  // The large dumps escape every other character, and Latin-1 decodes several times faster.
+  // The large dumps escape every other character, and Latin-1 is the quicker to decode.
   const decode = ({ buffer, byteOffset, length }: Uint8Array): string => {
     const bytes = Buffer.from(buffer, byteOffset, length);
     return length && isAscii(bytes)

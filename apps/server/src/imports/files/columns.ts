@@ -6,7 +6,7 @@ export const headerKey = (cell: string): string => foldText(cell.slice(0, 100)).
 const words = (text: string): string[] => text.trim().split(/\s+/);
 
 /** The headers that each field goes by, the likeliest first. No other column is ever read. */
-export const HEADERS = {
+const HEADERS = {
   name: words(`title filmtitle movietitle booktitle showtitle filmname moviename bookname showname
     seriestitle seriesname tvshowtitle tvtitle nameoffilm nameofmovie nameofbook tvseries novel
        film movie book show tvshow name titel titre titulo titolo films movies books shows titles series`),

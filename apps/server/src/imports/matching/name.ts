@@ -65,7 +65,7 @@ function spell(word: string): string {
   return word.length < 6 ? word : word.replace(/(?<=..)our/, 'or').replace(/tre$/, 'ter');
 }
 
-export function readName(source: string): Name {
+function readName(source: string): Name {
   const cut = source.slice(0, MAX_NAME_LENGTH);
   const text = cut.includes(',') ? cut.replace(TRAILING_ARTICLE, '$2 $1$3') : cut;
   const folded = foldText(text).split(' ');
@@ -110,7 +110,7 @@ function partsOf({ text }: Name): NamePart[] {
 }
 
 /** Book sites add the series to a name: "Catching Fire (The Hunger Games, #2)". */
-export function withoutSeries(text: string): string {
+function withoutSeries(text: string): string {
   return text.includes('(') ? text.slice(0, MAX_NAME_LENGTH).replace(SERIES_SUFFIX, '') : text;
 }
 

@@ -1,3 +1,4 @@
+import { ratingOutOfTen } from '@twinpicks/core';
 import { NUMERALS } from '../../catalog/numerals';
 
 /** How one paste writes its ratings, where a single line cannot tell. */
@@ -53,10 +54,8 @@ export function numberIn(text: string): number | null {
   return found && Number(found[1]!.replace(',', '.')) + (found[2] ? 0.5 : 0);
 }
 
-function outOfTen(value: number, scale: number | null): number | null {
-  if (!scale || value <= 0 || value > scale) return null;
-  return Math.max(1, Math.round((value * 10) / scale));
-}
+const outOfTen = (value: number, scale: number | null): number | null =>
+  scale && value ? ratingOutOfTen(value, scale) : null;
 
 /** 1 to 10, or null for a rating that is out of range or whose scale is unknown. */
 export function readRating(written: string, habits: RatingHabits): number | null {
