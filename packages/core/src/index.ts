@@ -15,4 +15,5 @@ export * from './rank';
 export * from './recs';
 export * from './reports';
 export * from './shares';
+export * from './sorting';
 export * from './weekly';

@@ -63,9 +63,9 @@ export function chooseTitles(
   const ranked = rankTitles(fitting, scorerFor(taste, models, audience), userId);
   const asksFor = (kind: Wish['kind']): boolean =>
     wishes.some(wish => wish.kind === kind && !wish.isNegated);
-  const reasons = new ReasonWriter(audience.affinities);
   const others = taste.entries.filter(({ title }) => !models.includes(title));
   const chosen = asksFor('creator') ? ranked.slice(0, PICK_COUNT) : takePicks(ranked, PICK_COUNT);
+  const reasons = new ReasonWriter(audience.affinities, chosen);
   return chosen.map(title => {
     const sentences = [
       likenessSentence(title, models),

@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from '@twinpicks/core';
+import { firstSorted, type Page, type PageQuery } from '@twinpicks/core';
 import { z } from 'zod';
 import { invalid } from './errors';
 import { isStorable } from './validation';
@@ -38,4 +38,13 @@ export function slicePage<Item>(all: readonly Item[], { limit, cursor }: PageQue
   const start = decodeOffset(cursor);
   const end = start + limit;
   return { items: all.slice(start, end), nextCursor: end < all.length ? encodeCursor(end) : null };
+}
+
+/** The same for a list in no order, of which only the pages up to this one are sorted. */
+export function sortedPage<Item>(
+  all: readonly Item[],
+  compare: (a: Item, b: Item) => number,
+  query: PageQuery,
+): Page<Item> {
+  return slicePage(firstSorted(all, decodeOffset(query.cursor) + query.limit + 1, compare), query);
 }

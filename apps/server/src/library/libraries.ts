@@ -1,42 +1,83 @@
+import type { Mark } from '@twinpicks/core';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { UserRow } from '../accounts/tables';
 import type { Catalog } from '../catalog/catalog';
 import type { CatalogTitle } from '../catalog/catalog-title';
 import type { Database } from '../db/database';
-import { selectMarks, type StoredMark } from './mark-rows';
+import { MarkReader, wholeMarks, type StoredMark } from './mark-rows';
 
-const MOST_CACHED_MARKS = 300_000;
+const MOST_BRIEF_MARKS = 400_000;
+const MOST_WHOLE_MARKS = 150_000;
 
-export interface LibraryEntry extends StoredMark {
+const BRIEF_FIELDS = [
+  'titleId',
+  'state',
+  'rating',
+  'isPrivate',
+  'rankScore',
+  'comparisons',
+] as const;
+
+/** What taste, rank and privacy need of a mark. It is read four times as fast as all of it. */
+export type BriefMark = Pick<Mark, (typeof BRIEF_FIELDS)[number]>;
+
+export interface LibraryEntry<Held = BriefMark> extends StoredMark<Held> {
   title: CatalogTitle;
 }
 
 /** Never changed once made, so what is derived from it can be kept in a WeakMap. */
-export interface Library {
+export interface Library<Held = BriefMark> {
   userId: string;
   version: number;
   /** By title id. Cleared marks stand here too, with a null state. */
-  entries: ReadonlyMap<string, LibraryEntry>;
+  entries: ReadonlyMap<string, LibraryEntry<Held>>;
 }
 
-/** Users' whole libraries, cached. The version in the user's row says what must be read again. */
+type Owner = Pick<UserRow, 'id' | 'libraryVersion'>;
+
+interface Kind<Name extends keyof Mark> {
+  reader: MarkReader<Name>;
+  cache: LRUCache<string, Library<Pick<Mark, Name>>>;
+}
+
+const kindOf = <Name extends keyof Mark>(
+  reader: MarkReader<Name>,
+  maxSize: number,
+): Kind<Name> => ({
+  reader,
+  cache: new LRUCache({ maxSize, sizeCalculation: library => library.entries.size + 10 }),
+});
+
+/**
+ * Users' libraries, cached. The version in the user's row says what must be read again. Call it
+ * outside any transaction.
+ */
 export class Libraries {
-  private readonly cache = new LRUCache<string, Library>({
-    maxSize: MOST_CACHED_MARKS,
-    sizeCalculation: library => library.entries.size + 10,
-  });
+  private readonly brief = kindOf(new MarkReader(BRIEF_FIELDS), MOST_BRIEF_MARKS);
+  private readonly whole = kindOf(wholeMarks, MOST_WHOLE_MARKS);
 
   constructor(
     private readonly db: Database,
     private readonly catalog: Catalog,
   ) {}
 
-  /** Call outside any transaction. */
-  async of({ id, libraryVersion }: Pick<UserRow, 'id' | 'libraryVersion'>): Promise<Library> {
-    const cached = this.cache.get(id);
+  of(owner: Owner): Promise<Library> {
+    return this.read(this.brief, owner);
+  }
+
+  /** With every field of each mark. */
+  inFull(owner: Owner): Promise<Library<Mark>> {
+    return this.read(this.whole, owner);
+  }
+
+  private async read<Name extends keyof Mark>(
+    { reader, cache }: Kind<Name | 'titleId'>,
+    { id, libraryVersion }: Owner,
+  ): Promise<Library<Pick<Mark, Name | 'titleId'>>> {
+    const cached = cache.get(id);
     if (cached && cached.version >= libraryVersion) return cached;
-    const changed = await selectMarks(this.db, id, sql`and version > ${cached?.version ?? -1}`);
+    const changed = await reader.select(this.db, id, sql`and version > ${cached?.version ?? -1}`);
     const titles = await this.catalog.find(
       changed.map(({ mark }) => mark.titleId),
       id,
@@ -49,7 +90,7 @@ export class Libraries {
       version = Math.max(version, stored.version);
     }
     const library = { userId: id, version, entries };
-    this.cache.set(id, library);
+    cache.set(id, library);
     return library;
   }
 }

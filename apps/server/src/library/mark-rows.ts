@@ -3,9 +3,9 @@ import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Database } from '../db/database';
 import { marks } from './tables';
 
-/** A mark with the library version at which it last changed. */
-export interface StoredMark {
-  mark: Mark;
+/** A mark, or some of its fields, with the library version at which it last changed. */
+export interface StoredMark<Held = Mark> {
+  mark: Held;
   version: number;
 }
 
@@ -40,7 +40,6 @@ const listFields = (write: (field: Field) => string): SQL =>
       .join(', '),
   );
 
-const SELECTED = listFields(({ name, column, read }) => `${read?.(column) ?? column} as "${name}"`);
 const COLUMNS = listFields(({ column }) => column);
 const RECORD = listFields(({ name, type }) => `"${name}" ${type}`);
 const UPDATES = listFields(({ column }) => `${column} = excluded.${column}`);
@@ -48,26 +47,44 @@ const UPDATES = listFields(({ column }) => `${column} = excluded.${column}`);
 // Rows cross as one JSON value in both directions: for thousands of marks that is several times
 // faster than the drivers' own row handling, and no limit on parameters applies.
 
-/**
- * A user's marks as one value of a query, for `unpackMarks`. `rest` follows `where user_id = ...`:
- * further conditions, an order and a limit.
- */
-export const packedMarks = (userId: string, rest: SQL): SQL =>
-  sql`(select json_agg(found)
-       from (select ${SELECTED}, version from ${marks} where user_id = ${userId} ${rest}) found)`;
+/** One list for each field and a last one of versions, or nulls where no mark was found. */
+export type PackedMarks = (unknown[] | null)[];
 
-export type PackedMarks = (Mark & { version: number })[] | null;
+/** Reads some fields of marks. Each costs time in a large library, and the times cost most. */
+export class MarkReader<Name extends keyof Mark> {
+  private readonly lists: SQL;
 
-export const unpackMarks = (packed: PackedMarks): StoredMark[] =>
-  (packed ?? []).map(({ version, ...mark }) => ({ mark, version }));
+  constructor(private readonly names: readonly Name[]) {
+    const values = names.map(
+      name => FIELDS[name].read?.(FIELDS[name].column) ?? FIELDS[name].column,
+    );
+    this.lists = sql.raw([...values, 'version'].map(value => `array_agg(${value})`).join(', '));
+  }
 
-export async function selectMarks(db: Database, userId: string, rest: SQL): Promise<StoredMark[]> {
-  const [found] = await queryRows<{ marks: PackedMarks }>(
-    db,
-    sql`select ${packedMarks(userId, rest)} as marks`,
-  );
-  return unpackMarks(found!.marks);
+  /** One value of a larger query. `rest` follows `where user_id = ...`: conditions, order, limit. */
+  packed(userId: string, rest: SQL): SQL {
+    return sql`(select json_build_array(${this.lists})
+      from (select * from ${marks} where user_id = ${userId} ${rest}) found)`;
+  }
+
+  unpack(packed: PackedMarks): StoredMark<Pick<Mark, Name>>[] {
+    return ((packed.at(-1) ?? []) as number[]).map((version, at) => {
+      const mark = {} as Record<Name, unknown>;
+      this.names.forEach((name, field) => (mark[name] = packed[field]![at]));
+      return { mark: mark as Pick<Mark, Name>, version };
+    });
+  }
+
+  async select(db: Database, userId: string, rest: SQL): Promise<StoredMark<Pick<Mark, Name>>[]> {
+    const query = sql`select ${this.packed(userId, rest)} as marks`;
+    return this.unpack((await queryRows<{ marks: PackedMarks }>(db, query))[0]!.marks);
+  }
 }
+
+export const wholeMarks = new MarkReader(Object.keys(FIELDS) as (keyof Mark)[]);
+
+export const selectMarks = (db: Database, userId: string, rest: SQL): Promise<StoredMark[]> =>
+  wholeMarks.select(db, userId, rest);
 
 /** Marks in the order of `titleIds`, blank where the user has none. */
 export async function readMarks(db: Database, userId: string, titleIds: string[]): Promise<Mark[]> {

@@ -12,7 +12,7 @@ import { signedOut } from '../http/errors';
 import { refuseIfOver, type Usage } from '../limits/rate-limiter';
 import type { Services } from '../services';
 import { changeLibrary, EDITS, isApplied, raisingVersion, timeOfEdit } from './change-library';
-import { packedMarks, storingMarks, unpackMarks, type PackedMarks } from './mark-rows';
+import { storingMarks, wholeMarks, type PackedMarks } from './mark-rows';
 import { appliedEdits } from './tables';
 
 interface Put {
@@ -38,12 +38,12 @@ async function attempt(
     db,
     sql`select library_version::float8 as version, ${isApplied(userId, edit.opId)} as "isRepeat",
           (select to_json(usage) from (${limiter.foreseeing(EDITS, userId)}) usage) as usage,
-          ${packedMarks(userId, sql`and title_id = ${titleId}`)} as marks
+          ${wholeMarks.packed(userId, sql`and title_id = ${titleId}`)} as marks
         from ${users} where id = ${userId}`,
   );
   if (!standing) throw signedOut();
   if (standing.usage) refuseIfOver(EDITS, standing.usage);
-  const before = unpackMarks(standing.marks)[0]?.mark ?? blankMark(titleId);
+  const before = wholeMarks.unpack(standing.marks)[0]?.mark ?? blankMark(titleId);
   if (standing.isRepeat) return before;
 
   const now = clock.now();

@@ -6,6 +6,7 @@ import {
   isBuiltInList,
   listsApi,
   type BuiltInListId,
+  type Mark,
   type Placement,
   type TitleList,
 } from '@twinpicks/core';
@@ -28,7 +29,7 @@ const BUILT_INS = BUILT_IN_LISTS.map((id, position): TitleList => ({
   updatedAt: new Date(0).toISOString(),
 }));
 
-function builtInItems(library: Library, listId: BuiltInListId, after?: Placement): ItemRow[] {
+function builtInItems(library: Library<Mark>, listId: BuiltInListId, after?: Placement): ItemRow[] {
   const items: ItemRow[] = [];
   for (const { mark } of library.entries.values()) {
     if (mark.state !== listId) continue;
@@ -53,7 +54,7 @@ export function readRoutes(router: Router, { db, catalog, libraries }: Services)
     const after = decodeCursor(itemCursor, cursor);
     if (!isBuiltInList(listId)) await requireList(db, user.id, listId);
     const rows = isBuiltInList(listId)
-      ? builtInItems(await libraries.of(user), listId, after)
+      ? builtInItems(await libraries.inFull(user), listId, after)
       : await readItems(db, user.id, listId, { after, limit: limit + 1 });
     const { items, nextCursor } = keysetPage(rows, limit, ({ id, position }) => ({ id, position }));
     const titles = await catalog.find(

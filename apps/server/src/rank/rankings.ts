@@ -1,20 +1,13 @@
-import {
-  compareRanks,
-  drawPair,
-  rankApi,
-  RECENT_MATCHUPS,
-  type Mark,
-  type MediaType,
-} from '@twinpicks/core';
-import { decodeOffset, slicePage } from '../http/paging';
+import { compareRanks, drawPair, rankApi, RECENT_MATCHUPS, type MediaType } from '@twinpicks/core';
+import { decodeOffset, sortedPage } from '../http/paging';
 import type { Router } from '../http/router';
-import type { Library } from '../library/libraries';
+import type { BriefMark, Library } from '../library/libraries';
 import type { Services } from '../services';
 import { lastMatchups } from './matchups';
 
-const watchedByLibrary = new WeakMap<Library, Partial<Record<MediaType, Mark[]>>>();
+const watchedByLibrary = new WeakMap<Library, Partial<Record<MediaType, BriefMark[]>>>();
 
-function watchedMarks(library: Library, mediaType: MediaType): readonly Mark[] {
+function watchedMarks(library: Library, mediaType: MediaType): readonly BriefMark[] {
   const byType = watchedByLibrary.get(library) ?? {};
   watchedByLibrary.set(library, byType);
   return (byType[mediaType] ??= [...library.entries.values()]
@@ -35,7 +28,7 @@ export function rankingRoutes(router: Router, { db, libraries }: Services): void
 
   router.add(rankApi.rankings, async ({ user, query }) => {
     const library = await libraries.of(user);
-    const page = slicePage([...watchedMarks(library, query.type)].sort(compareRanks), query);
+    const page = sortedPage(watchedMarks(library, query.type), compareRanks, query);
     const offset = decodeOffset(query.cursor);
     return {
       ...page,

@@ -1,4 +1,4 @@
-import type { TasteProfile } from '@twinpicks/core';
+import { firstSorted, type TasteProfile } from '@twinpicks/core';
 import type { CatalogTitle } from '../catalog/catalog-title';
 import type { Shelves } from './audience/shelves';
 
@@ -23,10 +23,8 @@ export function firstOf(
 }
 
 function favourites(weights: ReadonlyMap<string, number>, count: number): string[] {
-  return [...weights]
+  return firstSorted(weights, Math.floor(count), (a, b) => b[1] - a[1])
     .filter(([, weight]) => weight > 0)
-    .sort(([, a], [, b]) => b - a)
-    .slice(0, count)
     .map(([name]) => name);
 }
 

@@ -9,9 +9,9 @@ import {
 import maxBy from 'lodash/maxBy.js';
 import type { CatalogTitle } from '../catalog/catalog-title';
 import { isSharedEntry } from '../friends/privacy';
-import type { Library } from '../library/libraries';
+import type { BriefMark, Library } from '../library/libraries';
 import type { ShelvedAudience } from './audience/audience';
-import { candidatesFor, firstOf } from './candidates';
+import { candidatesFor, firstOf, type TitleFilter } from './candidates';
 import type { TitlePick } from './picks';
 import { rankTitles } from './ranking';
 
@@ -43,16 +43,22 @@ function memberOf(library: Library, audience: ShelvedAudience): GroupMember {
   return member;
 }
 
-function excludedIds(host: Library, everyone: Library[]): { seen: Set<string>; all: Set<string> } {
-  const [seen, all] = [new Set<string>(), new Set<string>()];
-  for (const library of everyone) {
-    for (const [id, { mark }] of library.entries) {
-      if (mark.state === 'watched' && !mark.isPrivate) seen.add(id);
-      const isDismissed = mark.state === 'skipped' && library === host;
-      if (mark.state === 'watched' || isDismissed || (mark.state && mark.isPrivate)) all.add(id);
-    }
-  }
-  return { seen, all };
+const isOpenlyWatched = ({ state, isPrivate }: BriefMark): boolean =>
+  state === 'watched' && !isPrivate;
+
+const rulesOut = ({ state, isPrivate }: BriefMark, isHost: boolean): boolean =>
+  state === 'watched' || (state === 'skipped' && isHost) || (state !== null && isPrivate);
+
+/** Lets through the titles on which nobody has a mark that `matters`. */
+function freeOf(
+  everyone: Library[],
+  matters: (mark: BriefMark, library: Library) => boolean,
+): TitleFilter {
+  return title =>
+    !everyone.some(library => {
+      const entry = library.entries.get(title.id);
+      return entry && matters(entry.mark, library);
+    });
 }
 
 /** Each reason has a sentence on one friend's marks and one on the host's, where they have any. */
@@ -91,16 +97,16 @@ export function pickForGroup(
     ...memberOf(friend.library, audience),
   }));
   const members = [host, ...friends];
-  const excluded = excludedIds(hostLibrary, [hostLibrary, ...friends.map(one => one.library)]);
+  const everyone = [hostLibrary, ...friends.map(friend => friend.library)];
   // The sample sets everyone's scale, so no private mark may have a say in it.
-  const sample = firstOf(audience.shelves.all, SAMPLE_SIZE, title => !excluded.seen.has(title.id));
+  const sample = firstOf(audience.shelves.all, SAMPLE_SIZE, freeOf(everyone, isOpenlyWatched));
   const predict = predictForGroup(members, sample);
   const candidates = candidatesFor(
     audience.shelves,
     members.map(({ taste }) => taste.profile),
-    title => !excluded.all.has(title.id),
+    freeOf(everyone, (mark, library) => rulesOut(mark, library === hostLibrary)),
   );
   const ranked = rankTitles(candidates, title => Math.min(...predict(title)), hostLibrary.userId);
-  const reasons = new ReasonWriter(audience.affinities);
-  return explain(takePicks(ranked, PICK_COUNT), host, friends, reasons);
+  const picks = takePicks(ranked, PICK_COUNT);
+  return explain(picks, host, friends, new ReasonWriter(audience.affinities, picks));
 }

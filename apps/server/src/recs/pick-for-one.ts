@@ -33,8 +33,9 @@ export function pickForOne(
   );
   const bonus = moodBonus(mood, profile);
   const ranked = rankTitles(candidates, title => score(title) + bonus(title), library.userId);
-  const reasons = new ReasonWriter(audience.affinities);
-  return takePicks(ranked, count).map(title => ({
+  const picks = takePicks(ranked, count);
+  const reasons = new ReasonWriter(audience.affinities, picks);
+  return picks.map(title => ({
     title,
     reason: [reasons.forReader(title, entries), mood.length && lengthSentence(title)]
       .filter(Boolean)

@@ -1,4 +1,5 @@
 import type { Mark } from '../library';
+import type { RankCandidate } from './pairs';
 
 const K = 32;
 
@@ -21,7 +22,7 @@ export function playMatchup(winner: RankStanding, loser: RankStanding): MatchupO
 }
 
 /** Best first. Equal scores go by the user's rating, and then by id, so that the order holds still. */
-export function compareRanks(a: Mark, b: Mark): number {
+export function compareRanks(a: RankCandidate, b: RankCandidate): number {
   return (
     b.rankScore - a.rankScore ||
     (b.rating ?? 0) - (a.rating ?? 0) ||

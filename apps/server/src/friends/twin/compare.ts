@@ -6,10 +6,13 @@ import {
   type ComparedTitle,
   type Comparison,
   type Opinion,
+  type Page,
+  type PageQuery,
   type SharedLiking,
 } from '@twinpicks/core';
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogTitle } from '../../catalog/catalog-title';
+import { sortedPage } from '../../http/paging';
 import type { Library } from '../../library/libraries';
 import type { HubShelf } from './shelf';
 
@@ -21,6 +24,11 @@ interface Row {
   title: CatalogTitle;
   mine: Opinion;
   theirs: Opinion;
+}
+
+interface Weighed {
+  row: Row;
+  strength: number;
 }
 
 interface Seen {
@@ -44,16 +52,11 @@ export const byFame = (a: Fame, b: Fame): number =>
   b.popularity - a.popularity || Number(a.id > b.id) - Number(a.id < b.id);
 type Fame = Pick<CatalogTitle, 'id' | 'popularity'>;
 
-function ranked(rows: Row[], keyOf: (row: Row) => number): ComparedTitle[] {
-  return rows
-    .map(row => ({ row, key: keyOf(row) }))
-    .sort((a, b) => b.key - a.key || byFame(a.row.title, b.row.title))
-    .map(({ row: { title, mine, theirs } }) => ({
-      title,
-      myRating: mine.rating,
-      theirRating: theirs.rating,
-    }));
-}
+const byStrength = (a: Weighed, b: Weighed): number =>
+  b.strength - a.strength || byFame(a.row.title, b.row.title);
+
+const weighed = (rows: Row[], strengthOf: (row: Row) => number): Weighed[] =>
+  rows.map(row => ({ row, strength: strengthOf(row) }));
 
 function countLiked(seen: Seen[], field: 'genres' | 'creators'): Map<string, number> {
   const counts = new Map<string, number>();
@@ -88,27 +91,18 @@ export class HubPair {
     }
   }
 
-  list(name: Comparison): ComparedTitle[] {
-    const together = (row: Row): number => liking(row.mine) + liking(row.theirs);
-    const gap = (row: Row): number => disagreementOf(row.mine, row.theirs);
-    switch (name) {
-      case 'shared':
-        return ranked(this.shared, together);
-      case 'bothLoved':
-        return ranked(
-          this.shared.filter(row => isLoved(row.mine) && isLoved(row.theirs)),
-          together,
-        );
-      case 'disagree':
-        return ranked(this.shared.filter(gap), gap);
-      case 'theyLoved':
-        return ranked(
-          this.onlyTheirs.filter(row => isLoved(row.theirs) && this.myState(row) !== 'watched'),
-          row => liking(row.theirs),
-        );
-      case 'bothWant':
-        return ranked(this.bothWant(), () => 0);
-    }
+  list(name: Comparison, query: PageQuery): Page<ComparedTitle> & { total: number } {
+    const all = this.rowsOf(name);
+    const { items, nextCursor } = sortedPage(all, byStrength, query);
+    return {
+      total: all.length,
+      nextCursor,
+      items: items.map(({ row: { title, mine, theirs } }) => ({
+        title,
+        myRating: mine.rating,
+        theirRating: theirs.rating,
+      })),
+    };
   }
 
   /** Their watched titles that the viewer has not marked, in no order. */
@@ -126,6 +120,29 @@ export class HubPair {
       .filter(found => Math.min(found.mine, found.theirs) >= FEWEST_TITLES_OF_A_LIKING)
       .sort((a, b) => share(b) - share(a) || (a.name < b.name ? -1 : 1))
       .slice(0, MOST_LIKINGS);
+  }
+
+  private rowsOf(name: Comparison): Weighed[] {
+    const together = (row: Row): number => liking(row.mine) + liking(row.theirs);
+    const gap = (row: Row): number => disagreementOf(row.mine, row.theirs);
+    switch (name) {
+      case 'shared':
+        return weighed(this.shared, together);
+      case 'bothLoved':
+        return weighed(
+          this.shared.filter(row => isLoved(row.mine) && isLoved(row.theirs)),
+          together,
+        );
+      case 'disagree':
+        return weighed(this.shared.filter(gap), gap);
+      case 'theyLoved':
+        return weighed(
+          this.onlyTheirs.filter(row => isLoved(row.theirs) && this.myState(row) !== 'watched'),
+          row => liking(row.theirs),
+        );
+      case 'bothWant':
+        return weighed(this.bothWant(), () => 0);
+    }
   }
 
   private myState({ title }: Row): string | null | undefined {

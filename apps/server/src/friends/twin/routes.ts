@@ -1,5 +1,6 @@
 import {
   COMPARISONS,
+  firstSorted,
   friendsApi,
   type HubComparison,
   type MediaType,
@@ -9,7 +10,7 @@ import {
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { users, type UserRow } from '../../accounts/tables';
-import { decodeCursor, keysetPage, slicePage } from '../../http/paging';
+import { decodeCursor, keysetPage } from '../../http/paging';
 import type { Router } from '../../http/router';
 import { marks } from '../../library/tables';
 import type { Services } from '../../services';
@@ -55,10 +56,7 @@ export function twinRoutes(router: Router, { db, catalog, libraries }: Services)
 
   router.add(friendsApi.comparison, async ({ user, params, query }) => {
     const pair = await compare(user, params.username, query.type);
-    const lists = COMPARISONS.map(name => {
-      const all = pair.list(name);
-      return [name, { total: all.length, items: all.slice(0, TITLES_IN_A_PREVIEW) }];
-    });
+    const lists = COMPARISONS.map(name => [name, pair.list(name, { limit: TITLES_IN_A_PREVIEW })]);
     return {
       mediaType: query.type,
       lists: Object.fromEntries(lists) as HubComparison['lists'],
@@ -70,7 +68,7 @@ export function twinRoutes(router: Router, { db, catalog, libraries }: Services)
 
   router.add(friendsApi.comparedTitles, async ({ user, params, query }) => {
     const pair = await compare(user, params.username, query.type);
-    return slicePage(pair.list(query.list), query);
+    return pair.list(query.list, query);
   });
 
   // The cursor is a title and not an offset, since swiping shortens the feed between pages.
@@ -78,7 +76,8 @@ export function twinRoutes(router: Router, { db, catalog, libraries }: Services)
     const after = decodeCursor(feedCursor, query.cursor);
     const pair = await compare(user, params.username, query.type);
     const rest = pair.unmarked().filter(title => !after || byFame(after, title) < 0);
-    return keysetPage(rest.sort(byFame), query.limit, ({ popularity, id }) => ({ popularity, id }));
+    const rows = firstSorted(rest, query.limit + 1, byFame);
+    return keysetPage(rows, query.limit, ({ popularity, id }) => ({ popularity, id }));
   });
 
   router.add(friendsApi.marksOfTitle, async ({ user, params }) => {

@@ -25,7 +25,7 @@ export async function presentRows(
 ): Promise<ImportRow[]> {
   const ids = rows.flatMap(row => row.details.finding.candidateIds.concat(row.titleId ?? []));
   const titles = await catalog.find(ids, user.id);
-  const library = await libraries.of(user);
+  const library = await libraries.inFull(user);
   const reading = readingOf(found, user.timeZone, clock.now());
 
   return rows.map(row => {

@@ -1,8 +1,9 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Mark } from '@twinpicks/core';
 import { stringify } from 'csv-stringify/sync';
+import chunk from 'lodash/chunk.js';
 import type { UserRow } from '../../accounts/tables';
 import type { CatalogTitle } from '../../catalog/catalog-title';
-import { forEachPaced } from '../../catalog/pace';
 import { readCustomLists } from '../../lists/imported-lists';
 import type { Services } from '../../services';
 import { guardCell } from '../files/cells';
@@ -33,15 +34,17 @@ const COLUMNS: Record<string, (entry: Entry) => string | number | null | undefin
   'Twin Picks ID': ({ title }) => guardCell(title.id),
 };
 
-const writeRecord = (cells: unknown[]): string =>
-  stringify([cells], { record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ });
+const RECORDS_AT_ONCE = 200;
+
+const writeRecords = (records: unknown[][]): string =>
+  stringify(records, { record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ });
 
 /** One record for each mark, then one for each title of each custom list. */
 export async function exportLibrary(
   { db, catalog, libraries }: Services,
   user: UserRow,
 ): Promise<string> {
-  const entries: Entry[] = [...(await libraries.of(user)).entries.values()].filter(
+  const entries: Entry[] = [...(await libraries.inFull(user)).entries.values()].filter(
     ({ mark }) => mark.state || mark.rating || mark.isPrivate,
   );
   for (const { name, titleIds } of await readCustomLists(db, user.id)) {
@@ -51,7 +54,10 @@ export async function exportLibrary(
   }
   const cellsOf = Object.values(COLUMNS);
   // The byte-order mark tells a spreadsheet that this is UTF-8.
-  let text = `\ufeff${writeRecord(Object.keys(COLUMNS))}`;
-  await forEachPaced(entries, entry => (text += writeRecord(cellsOf.map(cell => cell(entry)))));
+  let text = `\ufeff${writeRecords([Object.keys(COLUMNS)])}`;
+  for (const some of chunk(entries, RECORDS_AT_ONCE)) {
+    text += writeRecords(some.map(entry => cellsOf.map(cell => cell(entry))));
+    await yieldToRequests();
+  }
   return text;
 }

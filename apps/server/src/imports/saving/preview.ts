@@ -42,7 +42,7 @@ export async function previewImport(
 ): Promise<Preview> {
   const unsaved = await matchedRows.unsaved(db, found);
   const mediaTypeOf = await mediaTypesOf(catalog, unsaved.keys(), user.id, db);
-  const { entries } = await libraries.of(user);
+  const { entries } = await libraries.inFull(user);
   const reading = readingOf(found, user.timeZone, clock.now());
   const lists = new OfferedLists(found.lists);
   const totals = { add: 0, change: 0, keep: 0, conflicts: 0, needsDateOrder: false };

@@ -55,31 +55,6 @@ function linksTo(title: Title, entry: TasteEntry, affinities: TitleAffinities): 
   return links;
 }
 
-const MOST_LIKED = 300;
-const LEAST_LIKED = 30;
-
-const shortlists = new WeakMap<readonly TasteEntry[], TasteEntry[]>();
-
-/** In a large library, only the strongest marks and those closest to the title are worth citing. */
-function worthCiting(title: Title, entries: readonly TasteEntry[]): Iterable<TasteEntry> {
-  if (entries.length <= MOST_LIKED + LEAST_LIKED) return entries;
-  if (!shortlists.has(entries)) {
-    const ordered = entries
-      .map(entry => {
-        const isSameMedia = entry.title.mediaType === title.mediaType;
-        return { entry, merit: likingOf(entry.mark) * (isSameMedia ? 1 : 0.4) };
-      })
-      .sort((a, b) => b.merit - a.merit)
-      .map(({ entry }) => entry);
-    shortlists.set(entries, [...ordered.slice(0, MOST_LIKED), ...ordered.slice(-LEAST_LIKED)]);
-  }
-  const isByCreator = (name: string): boolean => title.creators.includes(name);
-  const close = entries.filter(
-    ({ title: known }) => known.id === title.id || known.creators.some(isByCreator),
-  );
-  return [...close, ...shortlists.get(entries)!];
-}
-
 const REPEATED_TITLE_COST = 1.5;
 const REPEATED_KIND_COST = 0.25;
 
@@ -91,7 +66,7 @@ export function strongestLink(
   earlier: readonly Link[],
 ): Link | undefined {
   let best: Link | undefined;
-  for (const entry of worthCiting(title, entries)) {
+  for (const entry of entries) {
     for (const found of linksTo(title, entry, affinities)) {
       for (const used of earlier) {
         if (used.entry === entry) found.strength -= REPEATED_TITLE_COST;

@@ -4,12 +4,17 @@ import type { TitleAffinities } from '../taste/affinities';
 import type { TasteEntry } from '../taste/liking';
 import { strongestLink, type Link } from './links';
 import { sentenceFor } from './sentences';
+import { worthCiting } from './worth-citing';
 
 /** Writes the reasons of one answer, so that they draw on different marks and differ in form. */
 export class ReasonWriter {
   private readonly used: Link[] = [];
+  private readonly citable = new Map<readonly TasteEntry[], readonly TasteEntry[]>();
 
-  constructor(private readonly affinities: TitleAffinities) {}
+  constructor(
+    private readonly affinities: TitleAffinities,
+    private readonly picks: readonly Title[],
+  ) {}
 
   /** For the reader, from their own marks. */
   forReader(title: Title, entries: readonly TasteEntry[]): string {
@@ -18,7 +23,8 @@ export class ReasonWriter {
   }
 
   linkTo(title: Title, entries: readonly TasteEntry[]): Link | undefined {
-    return strongestLink(title, entries, this.affinities, this.used);
+    if (!this.citable.has(entries)) this.citable.set(entries, worthCiting(entries, this.picks));
+    return strongestLink(title, this.citable.get(entries)!, this.affinities, this.used);
   }
 
   /** `name` is whose mark the link rests on, where that is not the reader. */
