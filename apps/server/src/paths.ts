@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 // This file and the bundles in dist/ both sit one level below the server's folder.
-export const serverRoot = fileURLToPath(new URL('..', import.meta.url));
+const serverRoot = fileURLToPath(new URL('..', import.meta.url));
 
 export const migrationsFolder = join(serverRoot, 'migrations');
 export const starterCatalogFolder = join(serverRoot, 'starter');

@@ -7,7 +7,7 @@ import { hashSecret, newToken } from './secrets';
 import { sessions, users, type UserRow } from './tables';
 
 /** A session ends after this long without use. */
-export const SESSION_IDLE_MS = 90 * DAY;
+const SESSION_IDLE_MS = 90 * DAY;
 
 export interface Session {
   user: UserRow;

@@ -22,7 +22,7 @@ export async function forEachPaced<Item>(
 const RUN_LENGTH = 4096;
 
 /** Merges two lists that are each in order. */
-export async function mergePaced<Item>(
+async function mergePaced<Item>(
   left: readonly Item[],
   right: readonly Item[],
   compare: (a: Item, b: Item) => number,

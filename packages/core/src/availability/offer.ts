@@ -5,7 +5,7 @@ import { foldText } from '../catalog';
 export const OFFER_TYPES = ['stream', 'rent', 'buy'] as const;
 export type OfferType = (typeof OFFER_TYPES)[number];
 
-export const OFFERS_FRESH_HOURS = 48;
+const OFFERS_FRESH_HOURS = 48;
 
 export const offerSchema = z.object({
   service: z.string(),

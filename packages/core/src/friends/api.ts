@@ -17,7 +17,6 @@ const friendMarkSchema = personSchema.extend({
   state: z.enum(SHARED_STATES),
   rating: z.number().nullable(),
 });
-export type FriendMark = z.infer<typeof friendMarkSchema>;
 
 // No GET has a fixed word right after /friends/, since that word could be somebody's username.
 export const friendsApi = {

@@ -5,7 +5,7 @@ import { MAX_QUERY_WORDS, readQueryWords, respellings } from './query-words';
 import { scan } from './scan';
 import { splitWords, wholeName, type WordIndex } from './word-index';
 
-export const MAX_SEARCH_RESULTS = 200;
+const MAX_SEARCH_RESULTS = 200;
 /** However obscure, this many titles of exactly the name typed stand among the first five. */
 const PLACES_FOR_EXACT_NAMES = 3;
 const FIRST_PLACES = 5;

@@ -1,5 +1,5 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import type { StoredAffinities } from '@twinpicks/core';
+import { MIN_PEOPLE_FOR_PUBLIC_FIGURE, type StoredAffinities } from '@twinpicks/core';
 import { forEachPaced } from '../../catalog/pace';
 
 /** One person's liked titles, as positions in a list of title ids, and how much they liked each. */
@@ -8,8 +8,6 @@ export interface Likes {
   likings: Float32Array;
 }
 
-/** No tie is kept that fewer people stand behind, so that none gives a person's marks away. */
-export const FEWEST_PEOPLE = 5;
 const MOST_RELATED = 100;
 /** A tie that this many people stand behind counts half. */
 const HALF_SURE_PEOPLE = 5;
@@ -32,7 +30,7 @@ export async function relateTitles(titleIds: string[], people: Likes[]): Promise
   const products = new Float64Array(titleIds.length);
   const counts = new Uint32Array(titleIds.length);
   for (const from of titleIds.keys()) {
-    if (fans[from]!.length < FEWEST_PEOPLE) {
+    if (fans[from]!.length < MIN_PEOPLE_FOR_PUBLIC_FIGURE) {
       related.push({ positions: [], closeness: [] });
       continue;
     }
@@ -48,7 +46,7 @@ export async function relateTitles(titleIds: string[], people: Likes[]): Promise
     });
     const ties: { to: number; closeness: number }[] = [];
     counts.forEach((count, to) => {
-      if (count < FEWEST_PEOPLE || to === from) return;
+      if (count < MIN_PEOPLE_FOR_PUBLIC_FIGURE || to === from) return;
       const cosine = products[to]! / Math.sqrt(squares[from]! * squares[to]!);
       ties.push({ to, closeness: (cosine * count) / (count + HALF_SURE_PEOPLE) });
     });

@@ -110,7 +110,7 @@ export function overallTwin(hubs: readonly Pick<HubTwin, 'percent'>[]): number |
 }
 
 /** Highest first. */
-export const TWIN_BANDS = [
+const TWIN_BANDS = [
   { from: 85, name: 'Taste twins' },
   { from: 70, name: 'Close match' },
   { from: 55, name: 'Common ground' },
