@@ -8,6 +8,7 @@ const titles = [
   makeTitle('movie:1917', { name: '1917', year: 2019, genres: ['War'] }),
   makeTitle('movie:casino', { name: 'Casino', year: 1995, genres: ['Crime'] }),
   makeTitle('movie:dune', { name: 'Dune', year: 1984, genres: ['Science Fiction'] }),
+  makeTitle('movie:crowne', { name: 'Larry Crowne', creators: ['Tom Hanks'] }),
   makeTitle('book:dune', { name: 'Dune', year: 1965, genres: ['Science Fiction'] }),
   makeTitle('book:lathe', { name: 'The Lathe of Heaven', creators: ['Ursula K. Le Guin'] }),
 ];
@@ -42,6 +43,8 @@ test.each([
   ['a comedy for my 8 year old', 'Comedy'],
   ['movies like 1917', 'Like 1917 (2019)'],
   ['I liked the book Dune, what film should I watch?', 'Like Dune (1965)'],
+  ['a comedy by Tom Hanks', 'Comedy; By Tom Hanks'],
+  ['a comedy with Tom Hanks', 'Comedy; Mentioning “tom hanks”'],
   ['a book by Le Guin', 'By Ursula K. Le Guin'],
 ])('%s', (question, wishes) => expect(understood(question)).toBe(wishes));
 

@@ -28,6 +28,7 @@ const LIKE = opening(
 const UNLIKE = opening('unlike|different (?:from|to)');
 const BY = opening('(?:by|director|author|filmmaker)(?: the)?');
 const ABOUT = opening('(?:about|involving|featuring|starring|set (?:in|on|during))(?: an?| the)?');
+const WITH = opening('with');
 /** What may stand between two wishes of a list. */
 const JOINER = /^(?:, )?(or|and|nor|,)(?: (?:an?|the|anything|maybe|from|by|on))*$/;
 const ENDS_NEGATION = [BREAK, 'but', 'just', 'only', 'maybe', 'give'];
@@ -107,6 +108,8 @@ class Reader {
       after(LIKE, likeOrBy) ??
       after(BY, words => finder.creator(words, true) ?? this.unknownCreator(words)) ??
       after(ABOUT, words => this.topic(words, rest[0]!.text === 'set')) ??
+      // Someone whom a film is "with" acts in it, even if they have also directed.
+      after(WITH, words => finder.creator(words, false) && this.topic(words, false)) ??
       finder.catalogueGenre(rest) ??
       this.bareName(rest) ??
       (this.isNegating && lengthOf(CARRIES_NEGATION) ? undefined : finder.qualifier(rest))
