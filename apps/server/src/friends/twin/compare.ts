@@ -37,10 +37,10 @@ interface Seen {
 }
 
 /** In the shelf's own order. A shelf holds only public titles, and those are never deleted. */
-function seenOn({ ratings, taste }: HubShelf, catalog: Catalog): Seen[] {
+function seenOn({ taste }: HubShelf, catalog: Catalog): Seen[] {
   return taste.titleIds.map((id, at) => ({
     title: catalog.get(id)!,
-    opinion: { rating: ratings[at] || null, standing: taste.standings[at]! },
+    opinion: { rating: taste.ratings[at] || null, standing: taste.standings[at]! },
   }));
 }
 
@@ -114,7 +114,7 @@ export class HubPair {
   likings(field: 'genres' | 'creators'): SharedLiking[] {
     const [mine, theirs] = [countLiked(this.seenByMe, field), countLiked(this.seenByThem, field)];
     const share = (found: SharedLiking): number =>
-      Math.min(found.mine / this.mine.ratings.length, found.theirs / this.theirs.ratings.length);
+      Math.min(found.mine / this.seenByMe.length, found.theirs / this.seenByThem.length);
     return [...mine]
       .map(([name, count]) => ({ name, mine: count, theirs: theirs.get(name) ?? 0 }))
       .filter(found => Math.min(found.mine, found.theirs) >= FEWEST_TITLES_OF_A_LIKING)

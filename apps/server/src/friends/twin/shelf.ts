@@ -10,8 +10,6 @@ import type { ShelfChanges } from './shelf-changes';
 
 export interface HubShelf {
   taste: HubTaste;
-  /** In the order of `taste.titleIds`; 0 where there is none. */
-  ratings: Uint8Array;
   /** By title id, for the titles that have been in a matchup. */
   rankScores: ReadonlyMap<string, number>;
   watchlist: readonly string[];
@@ -30,13 +28,11 @@ const perHub = <Value>(make: (mediaType: MediaType) => Value): Record<MediaType,
   Object.fromEntries(MEDIA_TYPES.map(type => [type, make(type)])) as Record<MediaType, Value>;
 
 function hubShelfOf(watched: TwinEntry[], watchlist: string[]): HubShelf {
-  const ratings = new Uint8Array(watched.length);
   const rankScores = new Map<string, number>();
-  watched.forEach(({ titleId, rating, rankScore }, at) => {
-    ratings[at] = rating ?? 0;
+  for (const { titleId, rankScore } of watched) {
     if (rankScore != null) rankScores.set(titleId, rankScore);
-  });
-  return { taste: hubTasteOf(watched), ratings, rankScores, watchlist };
+  }
+  return { taste: hubTasteOf(watched), rankScores, watchlist };
 }
 
 export const EMPTY_SHELF: Shelf = perHub(() => hubShelfOf([], []));
@@ -56,9 +52,9 @@ export function changeShelf(before: Shelf, changes: ShelfChanges, findTitle: Fin
     const title = findTitle(id);
     if (title) wanted[title.mediaType].push(title.id);
   };
-  for (const { taste, ratings, rankScores, watchlist } of Object.values(before)) {
+  for (const { taste, rankScores, watchlist } of Object.values(before)) {
     taste.titleIds.forEach((id, at) => {
-      if (!changes.outdated.has(id)) watch(id, ratings[at]!, rankScores);
+      if (!changes.outdated.has(id)) watch(id, taste.ratings[at]!, rankScores);
     });
     watchlist.filter(id => !changes.outdated.has(id)).forEach(want);
   }

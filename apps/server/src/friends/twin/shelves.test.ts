@@ -22,11 +22,11 @@ const edits = fc.array(
 );
 
 const contentsOf = shelf =>
-  Object.values(shelf).map(({ taste, ratings, rankScores, watchlist }) => ({
+  Object.values(shelf).map(({ taste, rankScores, watchlist }) => ({
     watched: Object.fromEntries(
       taste.titleIds.map((id, at) => [
         id,
-        [ratings[at], taste.standings[at], taste.weights[at].toFixed(5)],
+        [taste.ratings[at], taste.standings[at], taste.weights[at].toFixed(5)],
       ]),
     ),
     rankScores,

@@ -21,7 +21,7 @@ const UNREAD: Cached = { version: -1, shelf: EMPTY_SHELF };
 
 const sizeOf = ({ shelf }: Cached): number =>
   Object.values(shelf).reduce(
-    (sum, hub) => sum + hub.ratings.length + hub.watchlist.length + 3 * hub.rankScores.size,
+    (sum, hub) => sum + hub.taste.titleIds.length + hub.watchlist.length + 3 * hub.rankScores.size,
     100,
   );
 

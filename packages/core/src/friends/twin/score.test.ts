@@ -70,15 +70,34 @@ describe('for any two libraries', () => {
   });
 });
 
-test('harshness changes nothing: only the order of ratings counts', () => {
+function meanGap(mine: TwinEntry[], theirs: TwinEntry[]) {
+  const gaps = mine.flatMap(({ titleId, rating }) => {
+    const other = theirs.find(one => one.titleId === titleId)?.rating;
+    return other ? rating - other : [];
+  });
+  return gaps.reduce((sum, gap) => sum + gap / gaps.length, 0);
+}
+
+test('harshness of up to five points changes nothing: only the order of ratings counts', () => {
   const steps = fc.array(fc.integer({ min: 1, max: 5 }), { minLength: 3, maxLength: 50 });
   holds(
     fc.property(steps, library, (harsh, other) => {
       const generous = rated(harsh.map(step => step + 5));
+      fc.pre([rated(harsh), generous].every(mine => Math.abs(meanGap(mine, other)) <= 5));
       expect(twinInHub(rated(harsh), other)).toEqual(twinInHub(generous, other));
       expect(twinInHub(rated(harsh), generous)).toEqual(twinInHub(generous, generous));
     }),
   );
+});
+
+test('loving what the other hates is no match, unless both order the titles alike', () => {
+  const repeat = (ratings: number[]) => rated(Array(6).fill(ratings).flat());
+  expect(twinInHub(repeat([10, 10]), repeat([1, 1]))).toMatchObject({ agreement: 0, overlap: 100 });
+  expect(percent(repeat([10, 10]), repeat([1, 1]))).toBeLessThan(20);
+  expect(percent(repeat([9, 10, 9, 10]), repeat([1, 1, 2, 2]))).toBeLessThan(20);
+  expect(percent(repeat([9, 10]), repeat([1, 2]))).toBeGreaterThanOrEqual(95);
+  const mostlySwiped = (given: number) => [...rated([given, given, given]), ...swiped(97, 3)];
+  expect(percent(mostlySwiped(10), mostlySwiped(1))).toBeGreaterThanOrEqual(90);
 });
 
 test('up to five shared titles keep the score between 20 and 80', () => {

@@ -25,6 +25,9 @@ const USUAL_SUM = 0.15;
 /** Smaller makes the curve steeper around 50 and flatter at its ends. */
 const BEND = 0.5;
 
+/** A mean gap in ratings up to the first is harshness. At the second, one loves what one hates. */
+const [WIDEST_HARSHNESS, OPPOSITE_ENDS] = [5, 8];
+
 /** It flattens slowly, so that a good match and a near-perfect one stay apart. */
 const curve = (sum: number): number => (sum - USUAL_SUM) / (Math.abs(sum - USUAL_SUM) + BEND);
 const TOP_OF_CURVE = curve(OVERLAP_WEIGHT + 1);
@@ -57,6 +60,16 @@ function agreementOf(xs: number[], ys: number[]): number | null {
   return (cosine(xs, ys, 0.5, 0.5) + cosine(xs, ys, meanOf(xs), meanOf(ys))) / 2;
 }
 
+/**
+ * From 0 to 1: how far the two stand at opposite ends of the scale, which percentiles cannot see.
+ * Ordering the titles alike excuses it, and so do shared titles that they have not both rated.
+ */
+function clashOf(gaps: number[], shared: number, agreement: number): number {
+  if (!gaps.length) return 0;
+  const beyond = (Math.abs(meanOf(gaps)) - WIDEST_HARSHNESS) / (OPPOSITE_ENDS - WIDEST_HARSHNESS);
+  return Math.max(0, Math.min(1, beyond)) * (1 - Math.max(0, agreement)) * (gaps.length / shared);
+}
+
 function percentOf(
   overlap: number,
   agreement: number,
@@ -79,6 +92,7 @@ export function twinInHub(mine: Watched, theirs: Watched): HubTwin {
   const places = placesInTaste(a);
   const xs: number[] = [];
   const ys: number[] = [];
+  const gaps: number[] = [];
   let [shared, overlap] = [0, 0];
   for (let atB = 0; atB < b.titleIds.length; atB++) {
     const atA = places.get(b.titleIds[atB]!);
@@ -88,14 +102,17 @@ export function twinInHub(mine: Watched, theirs: Watched): HubTwin {
     if (Number.isNaN(a.standings[atA]! + b.standings[atB]!)) continue;
     xs.push(a.standings[atA]!);
     ys.push(b.standings[atB]!);
+    if (a.ratings[atA] && b.ratings[atB]) gaps.push(a.ratings[atA] - b.ratings[atB]!);
   }
   const judged = xs.length;
   if (shared < MIN_SHARED_TITLES) {
     return { percent: null, shared, judged, overlap: null, agreement: null };
   }
-  const agreement = agreementOf(xs, ys);
+  const inOrder = agreementOf(xs, ys);
+  const clash = inOrder === null ? 0 : clashOf(gaps, shared, inOrder);
+  const agreement = inOrder === null ? null : inOrder * (1 - clash) - clash;
   return {
-    percent: percentOf(overlap, agreement ?? 0, { shared, judged }),
+    percent: percentOf(overlap * (1 - clash), agreement ?? 0, { shared, judged }),
     shared,
     judged,
     overlap: whole(100 * overlap),

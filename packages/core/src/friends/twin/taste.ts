@@ -11,6 +11,8 @@ export interface TwinEntry {
 /** One person's watched titles in one hub, made ready to compare with any number of others. */
 export interface HubTaste {
   titleIds: readonly string[];
+  /** 0 where there is none. */
+  ratings: Uint8Array;
   /** Each title's place among the person's own opinions, from 0 to 1. NaN without an opinion. */
   standings: Float32Array;
   /** What each title counts for in overlap. The squares add up to 1. */
@@ -85,7 +87,8 @@ export function hubTasteOf(entries: readonly TwinEntry[]): HubTaste {
   fillStandings(standings, entries, 'rating');
   fillStandings(standings, entries, 'rankScore');
   const titleIds = entries.map(entry => entry.titleId);
-  return { titleIds, standings, weights: weightsOf(entries, standings) };
+  const ratings = new Uint8Array(entries.map(entry => entry.rating ?? 0));
+  return { titleIds, ratings, standings, weights: weightsOf(entries, standings) };
 }
 
 const indexes = new WeakMap<HubTaste, Map<string, number>>();
