@@ -4,6 +4,7 @@ export * from './availability';
 export * from './catalog';
 export * from './circles';
 export * from './community';
+export * from './counts';
 export * from './deep';
 export * from './feeds';
 export * from './friends';

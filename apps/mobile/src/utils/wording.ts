@@ -1,4 +1,5 @@
 import {
+  formatCount,
   inProgressState,
   type MarkState,
   type MediaType,
@@ -55,7 +56,7 @@ export function stateOptions(mediaType: MediaType): { value: MarkState; label: s
 
 /** "1 film", "2,000 films". */
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
 export function formatRating(rating: number): string {

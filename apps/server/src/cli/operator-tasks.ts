@@ -1,3 +1,4 @@
+import { formatCount } from '@twinpicks/core';
 import { backUp } from '../backup/back-up';
 import { restore } from '../backup/restore';
 import { loadCatalog, type LoadCounts, type LoadProgress, type LoadRequest } from '../catalog';
@@ -19,11 +20,9 @@ export type TaskRunner = (
   onProgress: (progress: LoadProgress) => void,
 ) => Promise<string>;
 
-const figure = (count: number): string => count.toLocaleString('en');
-
 const describeLoad = ({ read, added, merged, skipped, bad }: LoadCounts): string =>
-  `Read ${figure(read)} titles: ${figure(added)} added, ${figure(merged)} merged. ` +
-  `Left out ${figure(skipped)} other records and ${figure(bad)} bad lines.`;
+  `Read ${formatCount(read)} titles: ${formatCount(added)} added, ${formatCount(merged)} merged. ` +
+  `Left out ${formatCount(skipped)} other records and ${formatCount(bad)} bad lines.`;
 
 async function runNightly({ nightly, catalog }: Services, name?: string): Promise<string> {
   if (name && !nightly.names.includes(name)) {
@@ -45,9 +44,9 @@ export function taskRunner(services: Services): TaskRunner {
       case 'reports':
         return listReports(services.db, task.limit);
       case 'backup':
-        return `Saved ${figure(await backUp(services.db, task.file))} rows to ${task.file}.`;
+        return `Saved ${formatCount(await backUp(services.db, task.file))} rows to ${task.file}.`;
       case 'restore':
-        return `Restored ${figure(await restore(services, task.file, task.isReplacing))} rows.`;
+        return `Restored ${formatCount(await restore(services, task.file, task.isReplacing))} rows.`;
     }
   };
 }

@@ -1,4 +1,5 @@
 import {
+  formatCount,
   MAX_PASTE_LENGTH,
   MAX_PASTE_LINES,
   type EndpointRequest,
@@ -20,16 +21,14 @@ import { importParts, imports, type StoredImport } from './tables';
 
 type Upload = EndpointRequest<typeof importsApi.create>;
 
-const inFigures = (value: number): string => value.toLocaleString('en');
-
 /** Its lines are read while matching, since the catalogue chooses among their readings. */
 function packPaste({ query, bytes }: Upload): PackedFile {
   const text = requireText(new TextDecoder().decode(bytes), 'The paste');
   const tooLong = (limit: string): UnreadableUpload =>
     new UnreadableUpload(`The text is too long: the limit is ${limit}. Paste it in parts.`);
-  if (text.length > MAX_PASTE_LENGTH) throw tooLong(`${inFigures(MAX_PASTE_LENGTH)} characters`);
+  if (text.length > MAX_PASTE_LENGTH) throw tooLong(`${formatCount(MAX_PASTE_LENGTH)} characters`);
   const records = text.split(/[\r\n]+/).filter(line => line.trim()).length;
-  if (records > MAX_PASTE_LINES) throw tooLong(`${inFigures(MAX_PASTE_LINES)} lines`);
+  if (records > MAX_PASTE_LINES) throw tooLong(`${formatCount(MAX_PASTE_LINES)} lines`);
   if (!records) throw new UnreadableUpload('The text is empty. Paste one title a line.');
   const plain = { ...PLAIN_GROUP, records: 0, state: query.state ?? 'watched' };
   return {
@@ -75,7 +74,7 @@ export async function createImport(
       kept!.imports >= MOST_IMPORTS_KEPT ||
       kept!.records + contents.records > MOST_RECORDS_KEPT
     ) {
-      const limit = `${inFigures(MOST_IMPORTS_KEPT)} imports with ${inFigures(MOST_RECORDS_KEPT)} records in all`;
+      const limit = `${formatCount(MOST_IMPORTS_KEPT)} imports with ${formatCount(MOST_RECORDS_KEPT)} records in all`;
       throw refusedNow(
         'too_many_imports',
         `You can keep ${limit}. Discard a past import first; its marks stay.`,

@@ -1,4 +1,4 @@
-import { MAX_LIST_ITEMS, type Placement } from '@twinpicks/core';
+import { formatCount, MAX_LIST_ITEMS, type Placement } from '@twinpicks/core';
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Database } from '../db/database';
 import { HttpError } from '../http/errors';
@@ -60,7 +60,7 @@ export async function addItems(
         offset ${MAX_LIST_ITEMS} limit 1`,
   );
   if (beyondLimit.length) {
-    const message = `A list holds ${MAX_LIST_ITEMS.toLocaleString('en')} titles. Start another.`;
+    const message = `A list holds ${formatCount(MAX_LIST_ITEMS)} titles. Start another.`;
     throw new HttpError(409, 'list_full', message);
   }
   await noteItemsChanged(writer, listId, at);

@@ -1,3 +1,4 @@
+import { formatCount } from '@twinpicks/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -74,7 +75,7 @@ function EditRows({
       ))}
       {rows.length > MOST_ROWS && (
         <AppText variant="small" tone="soft" style={tw`p-md`}>
-          {`and ${(rows.length - MOST_ROWS).toLocaleString('en')} more`}
+          {`and ${formatCount(rows.length - MOST_ROWS)} more`}
         </AppText>
       )}
     </Panel>

@@ -1,4 +1,5 @@
 import {
+  formatCount,
   HIGH_AVERAGE,
   MIN_PEOPLE_FOR_PUBLIC_FIGURE as FEW,
   MIN_RATINGS_FOR_BOARD as MANY,
@@ -32,7 +33,7 @@ export const SECTION_WORDING: Record<CommunitySection, SectionWording> = {
     detail: 'The most places risen since last week',
     waitingFor: one =>
       `Waiting for a ${one} with ${FEW} ratings to rise from one week to the next.`,
-    captionOf: ({ deltaRank }) => `up ${deltaRank.toLocaleString('en')}`,
+    captionOf: ({ deltaRank }) => `up ${formatCount(deltaRank)}`,
   },
   mostDebated: {
     title: 'Most Debated',

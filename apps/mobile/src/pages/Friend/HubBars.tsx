@@ -1,4 +1,4 @@
-import { MEDIA_TYPES, type MediaType, type Twin } from '@twinpicks/core';
+import { formatCount, MEDIA_TYPES, type MediaType, type Twin } from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Panel, Tappable } from '@/components';
@@ -33,7 +33,7 @@ export function HubBars({ hubs, chosen, onChoose }: Props): ReactElement {
             <View style={tw`flex-row items-baseline gap-sm`}>
               <AppText isBold>{MEDIA_WORDS[type].hub}</AppText>
               <AppText variant="caption" tone="soft" style={tw`flex-1`}>
-                {shared.toLocaleString('en')} shared
+                {formatCount(shared)} shared
               </AppText>
               <AppText
                 variant={percent === null ? 'small' : 'section'}

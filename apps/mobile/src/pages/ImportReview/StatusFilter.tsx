@@ -1,4 +1,4 @@
-import type { ImportDetail } from '@twinpicks/core';
+import { formatCount, type ImportDetail } from '@twinpicks/core';
 import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ export function StatusFilter({ counts, filter, onChange }: Props): ReactElement 
       {(['all', ...shown] as const).map(value => {
         const isChosen = value === filter;
         const count = value === 'all' ? sumBy(STATUSES, status => counts[status]) : counts[value];
-        const words = [count.toLocaleString('en'), value === 'all' ? 'in all' : value];
+        const words = [formatCount(count), value === 'all' ? 'in all' : value];
         const tone =
           isChosen || value === 'all' || value === 'ignored' ? 'ink' : STATUS_TONES[value];
         return (

@@ -1,4 +1,9 @@
-import type { ImportDetail, ImportEffect, ImportPreview } from '@twinpicks/core';
+import {
+  formatCount,
+  type ImportDetail,
+  type ImportEffect,
+  type ImportPreview,
+} from '@twinpicks/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, AppIcon, Panel, Tappable } from '@/components';
@@ -51,7 +56,7 @@ export function Summary({ detail, preview, onFilter }: Props): ReactElement {
               onPress={() => onFilter(effect)}
               style={tw`min-h-touch flex-1 rounded-card bg-control px-3 py-xs`}
             >
-              <AppText variant="section">{preview?.[effect].toLocaleString('en') ?? '–'}</AppText>
+              <AppText variant="section">{preview ? formatCount(preview[effect]) : '–'}</AppText>
               <AppText variant="caption" tone="soft">
                 {EFFECT_LABELS[effect]}
               </AppText>

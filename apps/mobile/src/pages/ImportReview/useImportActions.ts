@@ -1,4 +1,5 @@
 import {
+  formatCount,
   importsApi,
   type EndpointInput,
   type ImportDetail,
@@ -67,7 +68,7 @@ export function useImportActions(
         return;
       await changeLibrary(async () => {
         const { add, change } = (await save.mutateAsync({ params })).saved;
-        return `Saved: ${countOf(add, 'title')} added, ${change.toLocaleString('en')} changed.`;
+        return `Saved: ${countOf(add, 'title')} added, ${formatCount(change)} changed.`;
       });
     },
     async undo() {

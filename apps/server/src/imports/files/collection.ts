@@ -1,4 +1,5 @@
 import {
+  formatCount,
   MAX_CUSTOM_LISTS,
   MAX_IMPORT_RECORDS,
   progressOfState,
@@ -42,7 +43,7 @@ export class Collection {
 
   add({ draft, group, place }: ReadRecord, list?: ImportedList): void {
     if (++this.records > MAX_IMPORT_RECORDS) {
-      const limit = MAX_IMPORT_RECORDS.toLocaleString('en');
+      const limit = formatCount(MAX_IMPORT_RECORDS);
       throw new UnreadableUpload(`It is too large: the limit is ${limit} records. Split it up.`);
     }
     const fact = draft.facts[0]!;

@@ -1,4 +1,5 @@
 import {
+  formatCount,
   importsApi,
   type EndpointReply,
   type ImportDetail,
@@ -28,8 +29,7 @@ interface Props {
 
 function headingOf({ detail, review: { openRow, filter, leaveForLater } }: Props): string {
   if (!leaveForLater) return openRow?.title?.name || openRow?.name || 'Row';
-  if (filter === 'ambiguous')
-    return `Which one? ${detail.counts.ambiguous.toLocaleString('en')} left`;
+  if (filter === 'ambiguous') return `Which one? ${formatCount(detail.counts.ambiguous)} left`;
   return filter === 'conflict' ? 'Which rating stays?' : 'Not in the catalogue';
 }
 
