@@ -5,10 +5,11 @@ import type { UserRow } from '../accounts/tables';
 import type { Catalog } from '../catalog/catalog';
 import type { CatalogTitle } from '../catalog/catalog-title';
 import type { Database } from '../db/database';
-import { MarkReader, wholeMarks, type StoredMark } from './mark-rows';
+import { MarkReader, readMarks, wholeMarks, type StoredMark } from './mark-rows';
 
 const MOST_BRIEF_MARKS = 400_000;
 const MOST_WHOLE_MARKS = 150_000;
+const MOST_READ_BY_ID = 1000;
 
 const BRIEF_FIELDS = [
   'titleId',
@@ -69,6 +70,17 @@ export class Libraries {
   /** With every field of each mark. */
   inFull(owner: Owner): Promise<Library<Mark>> {
     return this.read(this.whole, owner);
+  }
+
+  /** Whole marks on some titles, by title id. A few are read faster than a large library is. */
+  async marksOn(owner: Owner, titleIds: string[]): Promise<(titleId: string) => Mark | undefined> {
+    if (titleIds.length > MOST_READ_BY_ID) {
+      const { entries } = await this.inFull(owner);
+      return titleId => entries.get(titleId)?.mark;
+    }
+    const marks = await readMarks(this.db, owner.id, titleIds);
+    const byId = new Map(marks.map(mark => [mark.titleId, mark]));
+    return titleId => byId.get(titleId);
   }
 
   private async read<Name extends keyof Mark>(

@@ -142,6 +142,16 @@ describe('sync', () => {
     expect(await user.allMarks()).toHaveLength(2);
   });
 
+  it('gives the same marks for a few titles as for many', async () => {
+    const user = await server.signUp();
+    const mark = await user.mark('tv:1', { rating: 3 });
+    const owner = { id: user.id, libraryVersion: 1 };
+    for (const count of [2, 2000]) {
+      const titleIds = range(count).map(number => `tv:${number}`);
+      expect((await server.services.libraries.marksOn(owner, titleIds))('tv:1')).toEqual(mark);
+    }
+  });
+
   it('keeps the cached library current', async () => {
     const user = await server.signUp();
     const read = libraryVersion => server.services.libraries.of({ id: user.id, libraryVersion });

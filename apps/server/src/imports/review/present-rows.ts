@@ -25,14 +25,17 @@ export async function presentRows(
 ): Promise<ImportRow[]> {
   const ids = rows.flatMap(row => row.details.finding.candidateIds.concat(row.titleId ?? []));
   const titles = await catalog.find(ids, user.id);
-  const library = await libraries.inFull(user);
+  const markOn = await libraries.marksOn(
+    user,
+    rows.flatMap(row => row.titleId ?? []),
+  );
   const reading = readingOf(found, user.timeZone, clock.now());
 
   return rows.map(row => {
     const { query, lines, sources, finding } = row.details;
     const title = (row.status === 'matched' && titles.get(row.titleId!)) || null;
     const mediaType = title?.mediaType ?? query.mediaType;
-    const before = (title && library.entries.get(title.id)?.mark) ?? blankMark('');
+    const before = (title && markOn(title.id)) ?? blankMark('');
     const { claim, after, effect, conflict } = mergeImportRows(before, [row], mediaType, reading);
     const isSaved = isSavedRow(row, found.savedRevision);
     const isSkipped = row.edits.isSkipped ?? false;

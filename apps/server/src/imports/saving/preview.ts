@@ -42,7 +42,7 @@ export async function previewImport(
 ): Promise<Preview> {
   const unsaved = await matchedRows.unsaved(db, found);
   const mediaTypeOf = await mediaTypesOf(catalog, unsaved.keys(), user.id, db);
-  const { entries } = await libraries.inFull(user);
+  const markOn = await libraries.marksOn(user, [...unsaved.keys()]);
   const reading = readingOf(found, user.timeZone, clock.now());
   const lists = new OfferedLists(found.lists);
   const totals = { add: 0, change: 0, keep: 0, conflicts: 0, needsDateOrder: false };
@@ -50,7 +50,7 @@ export async function previewImport(
   const blank = blankMark('');
 
   await forEachPaced(unsaved, ([titleId, rows]) => {
-    const mark = entries.get(titleId)?.mark ?? blank;
+    const mark = markOn(titleId) ?? blank;
     const { effect, conflict, needsDateOrder } = mergeImportRows(
       mark,
       rows,
