@@ -1,4 +1,4 @@
-import type { Mark } from '../library';
+import { STARTING_RANK_SCORE, type Mark } from '../library';
 import type { RankCandidate } from './pairs';
 
 const K = 32;
@@ -19,6 +19,20 @@ export function playMatchup(winner: RankStanding, loser: RankStanding): MatchupO
     comparisons: comparisons + 1,
   });
   return { winner: moved(winner, gain), loser: moved(loser, -gain) };
+}
+
+export type Win = readonly [winnerId: string, loserId: string];
+
+/** Where these wins alone, in this order, leave the titles that played. */
+export function replayWins(wins: readonly Win[]): Map<string, RankStanding> {
+  const standings = new Map<string, RankStanding>();
+  const standingOf = (titleId: string): RankStanding =>
+    standings.get(titleId) ?? { titleId, rankScore: STARTING_RANK_SCORE, comparisons: 0 };
+  for (const [winnerId, loserId] of wins) {
+    const { winner, loser } = playMatchup(standingOf(winnerId), standingOf(loserId));
+    standings.set(winnerId, winner).set(loserId, loser);
+  }
+  return standings;
 }
 
 /** Best first. Equal scores go by the user's rating, and then by id, so that the order holds still. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { playMatchup } from './elo';
+import { playMatchup, replayWins } from './elo';
 import { drawPair, RECENT_MATCHUPS, type RankCandidate, type TitleIdPair } from './pairs';
 
 const title = (id: number | string, rankScore = 1500, comparisons = 0): RankCandidate => ({
@@ -38,6 +38,18 @@ describe('playMatchup', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+test('replayWins plays in order, from the starting score', () => {
+  const standings = replayWins([
+    ['a', 'b'],
+    ['c', 'a'],
+  ]);
+  expect(Object.fromEntries(standings)).toMatchObject({
+    a: { rankScore: expect.closeTo(1499.26), comparisons: 2 },
+    b: { rankScore: 1484, comparisons: 1 },
+    c: { rankScore: expect.closeTo(1516.74), comparisons: 1 },
   });
 });
 

@@ -1,17 +1,20 @@
 import { sql } from 'drizzle-orm';
 import { queryRows, type Database } from '../../db/database';
 import { marks } from '../../library/tables';
+import { matchups } from '../../rank/tables';
 import { IS_SHARED_MARK } from '../privacy';
 
-/** What became of one person's marks after a version of their library. */
+/** What became of one person's marks and matchups after a version of their library. */
 export interface ShelfChanges {
   /** The titles whose marks changed. Those that friends may see stand in the lists below. */
   outdated: ReadonlySet<string>;
   watched: string[];
   /** In the order of `watched`; 0 where there is none. */
   ratings: Uint8Array;
-  rankScores: ReadonlyMap<string, number>;
   watchlist: string[];
+  /** The two sides of the new matchups, oldest first. */
+  winners: string[];
+  losers: string[];
 }
 
 /** Lists, joined by SEPARATOR, since rows cost far more than text to bring out of the database. */
@@ -19,8 +22,9 @@ interface Packed {
   outdated: string | null;
   watched: string | null;
   ratings: string | null;
-  ranks: Record<string, number> | null;
   watchlist: string | null;
+  winners: string | null;
+  losers: string | null;
 }
 
 const SEPARATOR = '\x1f';
@@ -33,36 +37,45 @@ const unpack = (packed: Packed): ShelfChanges => ({
   outdated: new Set(unpackList(packed.outdated)),
   watched: unpackList(packed.watched),
   ratings: Buffer.from(packed.ratings ?? '').map(letter => letter - UNRATED),
-  rankScores: new Map(Object.entries(packed.ranks ?? {})),
   watchlist: unpackList(packed.watchlist),
+  winners: unpackList(packed.winners),
+  losers: unpackList(packed.losers),
 });
 
-/** In the order of `owners`, in one query. `since` is -1 for all of a person's marks. */
+/**
+ * In the order of `owners`, in one query. `since` is -1 for all of a person's marks. A mark may be
+ * read twice but a matchup must not be, so those stop at `until`.
+ */
 export async function readShelfChanges(
   db: Database,
-  owners: { id: string; since: number }[],
+  owners: { id: string; since: number; until: number }[],
 ): Promise<ShelfChanges[]> {
   const rows = await queryRows<Packed>(
     db,
-    sql`select packed.*
+    sql`select packed.*, played.*
         from unnest(
           ${sql.param(owners.map(({ id }) => id))}::uuid[],
-          ${sql.param(owners.map(({ since }) => since))}::bigint[]
-        ) with ordinality as owner(id, since, place), lateral (
+          ${sql.param(owners.map(({ since }) => since))}::bigint[],
+          ${sql.param(owners.map(({ until }) => until))}::bigint[]
+        ) with ordinality as owner(id, since, until, place), lateral (
           select
             string_agg(title_id, ${SEPARATOR}) filter (where since >= 0) as outdated,
             string_agg(title_id, ${SEPARATOR}) filter (where shown = 'watched') as watched,
             string_agg(chr(${UNRATED}::int + coalesce(rating, 0)), '')
               filter (where shown = 'watched') as ratings,
-            json_object_agg(title_id, rank_score)
-              filter (where shown = 'watched' and comparisons > 0) as ranks,
             string_agg(title_id, ${SEPARATOR}) filter (where shown = 'watchlist') as watchlist
           from (
-            select title_id, rating, rank_score, comparisons, owner.since,
+            select title_id, rating, owner.since,
               case when ${IS_SHARED_MARK} then state end as shown
             from ${marks} where user_id = owner.id and version > owner.since offset 0
           ) changed
-        ) packed order by place`,
+        ) packed, lateral (
+          select
+            string_agg(winner_id, ${SEPARATOR} order by version) as winners,
+            string_agg(loser_id, ${SEPARATOR} order by version) as losers
+          from ${matchups}
+          where user_id = owner.id and version > owner.since and version <= owner.until
+        ) played order by place`,
   );
   return rows.map(unpack);
 }

@@ -1,23 +1,25 @@
 import {
   hubTasteOf,
   MEDIA_TYPES,
+  replayWins,
   type HubTaste,
   type MediaType,
   type TwinEntry,
+  type Win,
 } from '@twinpicks/core';
 import type { CatalogTitle } from '../../catalog/catalog-title';
 import type { ShelfChanges } from './shelf-changes';
 
 export interface HubShelf {
   taste: HubTaste;
-  /** By title id, for the titles that have been in a matchup. */
-  rankScores: ReadonlyMap<string, number>;
+  /** Every matchup between public titles, oldest first. One may count again when a mark changes. */
+  wins: readonly Win[];
   watchlist: readonly string[];
 }
 
 /**
- * What friends may see of one library. Private marks never get in, so nothing worked out from a
- * shelf can depend on one. It is never changed once made.
+ * What friends may see of one library. Private marks never get in, so no taste or watchlist can
+ * depend on one. It is never changed once made.
  */
 export type Shelf = Record<MediaType, HubShelf>;
 
@@ -27,38 +29,46 @@ export type FindTitle = (id: string) => TitleFacts | undefined;
 const perHub = <Value>(make: (mediaType: MediaType) => Value): Record<MediaType, Value> =>
   Object.fromEntries(MEDIA_TYPES.map(type => [type, make(type)])) as Record<MediaType, Value>;
 
-function hubShelfOf(watched: TwinEntry[], watchlist: string[]): HubShelf {
-  const rankScores = new Map<string, number>();
-  for (const { titleId, rankScore } of watched) {
-    if (rankScore != null) rankScores.set(titleId, rankScore);
-  }
-  return { taste: hubTasteOf(watched), rankScores, watchlist };
+/** The stored rank scores will not do: matchups against hidden titles have moved them. */
+function rankAmongThemselves(watched: TwinEntry[], wins: readonly Win[]): void {
+  const shown = new Set(watched.map(entry => entry.titleId));
+  const standings = replayWins(wins.filter(win => win.every(id => shown.has(id))));
+  for (const entry of watched) entry.rankScore = standings.get(entry.titleId)?.rankScore;
 }
 
-export const EMPTY_SHELF: Shelf = perHub(() => hubShelfOf([], []));
+function hubShelfOf(watched: TwinEntry[], wins: readonly Win[], watchlist: string[]): HubShelf {
+  if (wins.length) rankAmongThemselves(watched, wins);
+  return { taste: hubTasteOf(watched), wins, watchlist };
+}
+
+export const EMPTY_SHELF: Shelf = perHub(() => hubShelfOf([], [], []));
 
 /** The catalogue knows no title that a user added, so those drop out here. */
 export function changeShelf(before: Shelf, changes: ShelfChanges, findTitle: FindTitle): Shelf {
   const watched = perHub((): TwinEntry[] => []);
   const wanted = perHub((): string[] => []);
-  const watch = (id: string, rating: number, ranks: HubShelf['rankScores']): void => {
+  const wins = perHub(type => [...before[type].wins]);
+  const watch = (id: string, rating: number): void => {
     const title = findTitle(id);
     if (!title) return;
     const { id: titleId, popularity, mediaType } = title;
-    const rankScore = ranks.size ? ranks.get(id) : undefined;
-    watched[mediaType].push({ titleId, rating: rating || null, popularity, rankScore });
+    watched[mediaType].push({ titleId, rating: rating || null, popularity, rankScore: undefined });
   };
   const want = (id: string): void => {
     const title = findTitle(id);
     if (title) wanted[title.mediaType].push(title.id);
   };
-  for (const { taste, rankScores, watchlist } of Object.values(before)) {
+  for (const { taste, watchlist } of Object.values(before)) {
     taste.titleIds.forEach((id, at) => {
-      if (!changes.outdated.has(id)) watch(id, taste.ratings[at]!, rankScores);
+      if (!changes.outdated.has(id)) watch(id, taste.ratings[at]!);
     });
     watchlist.filter(id => !changes.outdated.has(id)).forEach(want);
   }
-  changes.watched.forEach((id, at) => watch(id, changes.ratings[at]!, changes.rankScores));
+  changes.watched.forEach((id, at) => watch(id, changes.ratings[at]!));
   changes.watchlist.forEach(want);
-  return perHub(type => hubShelfOf(watched[type], wanted[type]));
+  changes.winners.forEach((id, at) => {
+    const [winner, loser] = [findTitle(id), findTitle(changes.losers[at]!)];
+    if (winner && loser) wins[winner.mediaType].push([winner.id, loser.id]);
+  });
+  return perHub(type => hubShelfOf(watched[type], wins[type], wanted[type]));
 }

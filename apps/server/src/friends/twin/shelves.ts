@@ -21,7 +21,7 @@ const UNREAD: Cached = { version: -1, shelf: EMPTY_SHELF };
 
 const sizeOf = ({ shelf }: Cached): number =>
   Object.values(shelf).reduce(
-    (sum, hub) => sum + hub.taste.titleIds.length + hub.watchlist.length + 3 * hub.rankScores.size,
+    (sum, hub) => sum + hub.taste.titleIds.length + hub.watchlist.length + 4 * hub.wins.length,
     100,
   );
 
@@ -40,14 +40,18 @@ export class Shelves {
     private readonly catalog: Catalog,
   ) {}
 
-  /** In the order of `owners`, with one query at most, which reads only the marks that changed. */
+  /** In the order of `owners`, with one query at most, which reads only what changed. */
   async of(owners: readonly Owner[]): Promise<Shelf[]> {
     this.forgetIfCatalogChanged();
     const { catalogState } = this;
     const held = owners.map(owner => ({ ...owner, ...(this.cache.get(owner.id) ?? UNREAD) }));
     const stale = held.filter(({ version, libraryVersion }) => version < libraryVersion);
     if (stale.length) {
-      const asked = stale.map(({ id, version }) => ({ id, since: version }));
+      const asked = stale.map(({ id, version: since, libraryVersion: until }) => ({
+        id,
+        since,
+        until,
+      }));
       const changes = await readShelfChanges(this.db, asked);
       stale.forEach((owner, at) => {
         owner.shelf = changeShelf(owner.shelf, changes[at]!, this.findTitle);

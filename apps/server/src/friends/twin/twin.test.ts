@@ -28,6 +28,11 @@ async function friendsWho(mine: (number | null)[], theirs: (number | null)[]) {
   return [me, them] as const;
 }
 
+const prefer = (user: TestUser, winner: number | string, loser: number | string) =>
+  user.call(rankApi.record, {
+    body: { ...stamp(), winnerId: `movie:${winner}`, loserId: `movie:${loser}` },
+  });
+
 const twin = async (me: TestUser, them: TestUser) =>
   (await me.call(friendsApi.profile, { params: them })).twin;
 const FILMS = { type: 'movie' } as const;
@@ -97,11 +102,7 @@ describe('the score', () => {
   test('takes rank scores in place of missing ratings', async () => {
     const [me, them] = await friendsWho([9, 7, 5, 3], [null, null, null, null]);
     expect((await twin(me, them)).hubs.movie.agreement).toBeNull();
-    for (const winner of [1, 2, 3]) {
-      await them.call(rankApi.record, {
-        body: { ...stamp(), winnerId: `movie:${winner}`, loserId: `movie:${winner + 1}` },
-      });
-    }
+    for (const winner of [1, 2, 3]) await prefer(them, winner, winner + 1);
     expect((await twin(me, them)).hubs.movie.agreement).toBeGreaterThan(80);
   });
 
@@ -175,6 +176,27 @@ describe('privacy', () => {
     await them.mark('movie:own', { rating: 10 });
     expect(await everythingSeen(me, them, 'movie:6')).toEqual(before);
     expect(await twin(them, me)).toEqual(before[1]);
+  });
+
+  test('a matchup against a hidden title counts for nothing until that title shows', async () => {
+    const [me, them] = await friendsWho([9, 7, 5, 3, 1], [null, null, null, null, null]);
+    for (const winner of [1, 2, 3]) await prefer(them, winner, winner + 1);
+    const before = await everythingSeen(me, them, 'movie:5');
+    await them.mark('movie:6', { isPrivate: true });
+    await them.mark('movie:7');
+    await storeTitles(server.services.db, [makeTitle('movie:mine', { ownerId: them.id })]);
+    await them.mark('movie:mine');
+    for (const hidden of [6, 7, 'mine']) {
+      await prefer(them, hidden, 1);
+      await prefer(them, 4, hidden);
+      await prefer(them, 5, hidden);
+    }
+    await them.mark('movie:7', { state: null });
+    expect(await everythingSeen(me, them, 'movie:5')).toEqual(before);
+    await them.mark('movie:6', { isPrivate: false });
+    expect((await twin(me, them)).hubs.movie.agreement).toBeLessThan(
+      before[1].hubs.movie.agreement,
+    );
   });
 
   test('making a mark private takes it out at once', async () => {
