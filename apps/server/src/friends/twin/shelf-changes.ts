@@ -1,4 +1,6 @@
+import type { Win } from '@twinpicks/core';
 import { sql } from 'drizzle-orm';
+import chunk from 'lodash/chunk.js';
 import { queryRows, type Database } from '../../db/database';
 import { marks } from '../../library/tables';
 import { matchups } from '../../rank/tables';
@@ -12,9 +14,8 @@ export interface ShelfChanges {
   /** In the order of `watched`; 0 where there is none. */
   ratings: Uint8Array;
   watchlist: string[];
-  /** The two sides of the new matchups, oldest first. */
-  winners: string[];
-  losers: string[];
+  /** The new matchups, oldest first. */
+  wins: Win[];
 }
 
 /** Lists, joined by SEPARATOR, since rows cost far more than text to bring out of the database. */
@@ -23,8 +24,7 @@ interface Packed {
   watched: string | null;
   ratings: string | null;
   watchlist: string | null;
-  winners: string | null;
-  losers: string | null;
+  wins: string | null;
 }
 
 const SEPARATOR = '\x1f';
@@ -38,8 +38,7 @@ const unpack = (packed: Packed): ShelfChanges => ({
   watched: unpackList(packed.watched),
   ratings: Buffer.from(packed.ratings ?? '').map(letter => letter - UNRATED),
   watchlist: unpackList(packed.watchlist),
-  winners: unpackList(packed.winners),
-  losers: unpackList(packed.losers),
+  wins: chunk(unpackList(packed.wins), 2) as [string, string][],
 });
 
 /**
@@ -70,9 +69,8 @@ export async function readShelfChanges(
             from ${marks} where user_id = owner.id and version > owner.since offset 0
           ) changed
         ) packed, lateral (
-          select
-            string_agg(winner_id, ${SEPARATOR} order by version) as winners,
-            string_agg(loser_id, ${SEPARATOR} order by version) as losers
+          select string_agg(winner_id || ${SEPARATOR} || loser_id, ${SEPARATOR} order by version)
+            as wins
           from ${matchups}
           where user_id = owner.id and version > owner.since and version <= owner.until
         ) played order by place`,

@@ -66,9 +66,9 @@ export function changeShelf(before: Shelf, changes: ShelfChanges, findTitle: Fin
   }
   changes.watched.forEach((id, at) => watch(id, changes.ratings[at]!));
   changes.watchlist.forEach(want);
-  changes.winners.forEach((id, at) => {
-    const [winner, loser] = [findTitle(id), findTitle(changes.losers[at]!)];
+  for (const win of changes.wins) {
+    const [winner, loser] = win.map(findTitle);
     if (winner && loser) wins[winner.mediaType].push([winner.id, loser.id]);
-  });
+  }
   return perHub(type => hubShelfOf(watched[type], wins[type], wanted[type]));
 }
