@@ -12,14 +12,17 @@ import type { ShelfChanges } from './shelf-changes';
 
 export interface HubShelf {
   taste: HubTaste;
-  /** Every matchup between public titles, oldest first. One may count again when a mark changes. */
+  /**
+   * Never for a reply: matchups against hidden titles are kept too, since they count once those
+   * titles show. Oldest first.
+   */
   wins: readonly Win[];
   watchlist: readonly string[];
 }
 
 /**
- * What friends may see of one library. Private marks never get in, so no taste or watchlist can
- * depend on one. It is never changed once made.
+ * One library, ready to compare with a friend's. No taste or watchlist on it depends on a private
+ * mark. It is never changed once made.
  */
 export type Shelf = Record<MediaType, HubShelf>;
 
